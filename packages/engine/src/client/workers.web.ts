@@ -1,0 +1,41 @@
+import type { Bytes } from '../model/bytes';
+import type { FromWorker } from '../model/protocol';
+import type { Transport } from './types';
+
+/** Runs the engine in Web Workers. Their code is the part named `worker`. */
+export function createWorkerTransport(loadPart: (name: string) => Promise<Bytes>): Transport {
+  let address: string | undefined;
+
+  async function startWorker(): Promise<Worker> {
+    address ??= URL.createObjectURL(
+      new Blob([await loadPart('worker')], { type: 'text/javascript' }),
+    );
+    return new Worker(address);
+  }
+
+  return {
+    loadPart,
+    spawn({ onMessage, onDeath }) {
+      const life = new AbortController();
+      const die = (): void => {
+        if (life.signal.aborted) return;
+        stop();
+        onDeath();
+      };
+      const started = startWorker().then((worker) => {
+        const hear = ({ data }: MessageEvent<FromWorker>): void => onMessage(data);
+        worker.addEventListener('message', hear, life);
+        worker.addEventListener('error', die, life);
+        return worker;
+      }, die);
+      const stop = (): void => {
+        life.abort();
+        void started.then((worker) => worker?.terminate());
+      };
+      return {
+        send: (message) => void started.then((worker) => worker?.postMessage(message)).catch(die),
+        stop,
+      };
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import type { Bytes, EncodedImage } from '../model/bytes';
+import type { Size } from '../model/plane';
+import type { ColourRaster } from './raster';
+
+export type Surface = OffscreenCanvasRenderingContext2D;
+
+/** Decodes an image for the length of `use`, then frees its pixels. */
+export async function withBitmap<Result>(
+  image: Bytes,
+  use: (bitmap: ImageBitmap) => Result | Promise<Result>,
+): Promise<Result> {
+  const bitmap = await createImageBitmap(new Blob([image]));
+  try {
+    return await use(bitmap);
+  } finally {
+    bitmap.close();
+  }
+}
+
+export function createSurface({ width, height }: Size): Surface {
+  const surface = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
+  if (!surface) throw new Error(`No canvas of ${width}×${height} could be made.`);
+  return surface;
+}
+
+/** Draws a picture on white at the given size. */
+export function paint(picture: CanvasImageSource, size: Size): Surface {
+  const surface = createSurface(size);
+  surface.fillStyle = 'white';
+  surface.fillRect(0, 0, size.width, size.height);
+  surface.imageSmoothingQuality = 'medium';
+  surface.drawImage(picture, 0, 0, size.width, size.height);
+  return surface;
+}
+
+export function readPixels(surface: Surface): ColourRaster {
+  return surface.getImageData(0, 0, surface.canvas.width, surface.canvas.height);
+}
+
+export async function encodeSurface(
+  { canvas }: Surface,
+  extension: EncodedImage['extension'],
+  quality?: number,
+): Promise<EncodedImage> {
+  const type = extension === 'png' ? 'image/png' : 'image/jpeg';
+  const file = await canvas.convertToBlob({ type, quality });
+  const bytes = new Uint8Array(await file.arrayBuffer());
+  return { bytes, extension, width: canvas.width, height: canvas.height };
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { pointSchema, quadSchema } from './plane';
+
+// Every position is a fraction of the corrected, unrotated page; every width, of its width.
+
+const owned = { id: z.string(), pageId: z.string() };
+
+const placed = {
+  ...owned,
+  /** The centre. */
+  x: z.number(),
+  y: z.number(),
+  width: z.number(),
+  /** Height over width of the trimmed drawing. */
+  aspect: z.number(),
+  /** Degrees clockwise. */
+  rotation: z.number(),
+  colour: z.string(),
+};
+
+export const markSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('signature'), ...placed, signatureId: z.string(), path: z.string() }),
+  z.object({ kind: z.literal('text'), ...placed, text: z.string() }),
+  z.object({ kind: z.literal('tick'), ...placed }),
+  z.object({
+    kind: z.literal('highlight'),
+    ...owned,
+    colour: z.string(),
+    width: z.number(),
+    points: z.array(pointSchema),
+  }),
+  z.object({ kind: z.literal('redaction'), ...owned, corners: quadSchema }),
+]);
+export type Mark = z.infer<typeof markSchema>;
