@@ -1,4 +1,4 @@
-import type { Point, Quad, Rotation, Size } from '../model/plane';
+import type { Box, Point, Quad, Rotation, Size } from '../model/plane';
 
 export const FULL_FRAME: Quad = [
   { x: 0, y: 0 },
@@ -32,13 +32,40 @@ export function polygonArea(corners: Point[]): number {
   return Math.abs(twice) / 2;
 }
 
+/** Positive when `point` lies to the right of the way from `a` to `b`, with y pointing down. */
+function sideOf(a: Point, b: Point, point: Point): number {
+  return (b.x - a.x) * (point.y - a.y) - (b.y - a.y) * (point.x - a.x);
+}
+
+/** The area that a polygon shares with a convex, clockwise outline. */
+export function overlapArea(polygon: Point[], outline: Quad): number {
+  const shared = outline.reduce<Point[]>((corners, a, i) => {
+    const b = outline[(i + 1) % 4];
+    return corners.flatMap((from, j) => {
+      const to = corners[(j + 1) % corners.length];
+      const [here, there] = [sideOf(a, b, from), sideOf(a, b, to)];
+      const inside = here >= 0 ? [from] : [];
+      if (here >= 0 === there >= 0) return inside;
+      const t = here / (here - there);
+      return [...inside, { x: from.x + t * (to.x - from.x), y: from.y + t * (to.y - from.y) }];
+    });
+  }, polygon);
+  return polygonArea(shared);
+}
+
+export function boxCorners({ x, y, w, h }: Box): Quad {
+  return mapQuad(FULL_FRAME, (corner) => ({ x: x + corner.x * w, y: y + corner.y * h }));
+}
+
+export function boundingBox(points: Point[]): Box {
+  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
+  const [x, y] = [Math.min(...xs), Math.min(...ys)];
+  return { x, y, w: Math.max(...xs) - x, h: Math.max(...ys) - y };
+}
+
 /** Whether the corners run clockwise with no dent and no crossing. */
 export function isConvex(quad: Quad): boolean {
-  return quad.every((a, i) => {
-    const b = quad[(i + 1) % 4];
-    const c = quad[(i + 2) % 4];
-    return (b.x - a.x) * (c.y - b.y) - (b.y - a.y) * (c.x - b.x) > 0;
-  });
+  return quad.every((a, i) => sideOf(a, quad[(i + 1) % 4], quad[(i + 2) % 4]) > 0);
 }
 
 /** Adds a multiple of 90 degrees, which may be negative. */

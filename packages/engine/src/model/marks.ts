@@ -17,10 +17,12 @@ const placed = {
   /** Degrees clockwise. */
   rotation: z.number(),
   colour: z.string(),
+  /** The drawing as a filled SVG path, in a box `DRAWING_WIDTH` wide. */
+  path: z.string(),
 };
 
 export const markSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('signature'), ...placed, signatureId: z.string(), path: z.string() }),
+  z.object({ kind: z.literal('signature'), ...placed, signatureId: z.string() }),
   z.object({ kind: z.literal('text'), ...placed, text: z.string() }),
   z.object({ kind: z.literal('tick'), ...placed }),
   z.object({
@@ -33,3 +35,6 @@ export const markSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('redaction'), ...owned, corners: quadSchema }),
 ]);
 export type Mark = z.infer<typeof markSchema>;
+
+/** A mark that is dragged, resized and turned as a whole. */
+export type Placement = Extract<Mark, { path: string }>;
