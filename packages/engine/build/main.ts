@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 
 import { bundled, type Part } from './part';
 import { archiveParts } from './parts/archive';
-import { intakeParts } from './parts/intake';
+import { browserOnlyParts, intakeParts } from './parts/intake';
 import { pageParts } from './parts/page';
 import { pdfParts } from './parts/pdf';
 import { textParts } from './parts/text';
@@ -16,14 +16,20 @@ const parts: Record<string, Part> = {
   ...textParts,
 };
 
+const partsByPlatform = { native: parts, web: { ...parts, ...browserOnlyParts } };
+
 const dist = new URL('../dist/', import.meta.url);
 await mkdir(dist, { recursive: true });
 await Promise.all(
-  Object.entries(parts).map(async ([name, make]) =>
+  Object.entries(partsByPlatform.web).map(async ([name, make]) =>
     writeFile(new URL(`${name}.bin`, dist), await make()),
   ),
 );
 
 // Metro finds assets by static `require` calls.
-const rows = Object.keys(parts).map((name) => `  '${name}': require('./${name}.bin'),\n`);
-await writeFile(new URL('assets.js', dist), `export const partAssets = {\n${rows.join('')}};\n`);
+for (const [platform, shipped] of Object.entries(partsByPlatform)) {
+  const rows = Object.keys(shipped).map((name) => `  '${name}': require('./${name}.bin'),\n`);
+  const table = `export const partAssets = {\n${rows.join('')}};\n`;
+  await writeFile(new URL(`table.${platform}.js`, dist), table);
+}
+await writeFile(new URL('assets.js', dist), "export { partAssets } from './table';\n");

@@ -1,3 +1,4 @@
 import type { Job } from '../worker/job';
+import { importImage } from './import-image';
 
-export const intakeJobs = {} satisfies Record<string, Job>;
+export const intakeJobs = { importImage } satisfies Record<string, Job>;
