@@ -37,6 +37,12 @@ export function readPixels(surface: Surface): ColourRaster {
   return surface.getImageData(0, 0, surface.canvas.width, surface.canvas.height);
 }
 
+export function toSurface(raster: ColourRaster): Surface {
+  const surface = createSurface(raster);
+  surface.putImageData(new ImageData(raster.data, raster.width), 0, 0);
+  return surface;
+}
+
 export async function encodeSurface(
   { canvas }: Surface,
   extension: EncodedImage['extension'],

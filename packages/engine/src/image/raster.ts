@@ -1,3 +1,4 @@
+import { fitInside } from '../geometry/quad';
 import type { Size } from '../model/plane';
 
 /** Four bytes a pixel, as in `ImageData`. */
@@ -8,4 +9,63 @@ export interface ColourRaster extends Size {
 /** One byte a pixel; 0 is black. */
 export interface GreyRaster extends Size {
   data: Uint8Array<ArrayBuffer>;
+}
+
+/** One bit a pixel, leftmost first; 1 is white. Each row takes `bits.length / height` bytes. */
+export interface BitRaster extends Size {
+  bits: Uint8Array<ArrayBuffer>;
+}
+
+export function createGrey({ width, height }: Size): GreyRaster {
+  return { width, height, data: new Uint8Array(width * height) };
+}
+
+export function createColour({ width, height }: Size): ColourRaster {
+  return { width, height, data: new Uint8ClampedArray(width * height * 4) };
+}
+
+/** Each pixel as one number, with red in its lowest byte. */
+export function pixelsOf({ data }: ColourRaster): Int32Array {
+  return new Int32Array(data.buffer, data.byteOffset, data.length / 4);
+}
+
+export const OPAQUE = 0xff << 24;
+
+export function luminance(pixel: number): number {
+  return (77 * (pixel & 255) + 150 * ((pixel >> 8) & 255) + 29 * ((pixel >> 16) & 255)) >> 8;
+}
+
+export function toGrey(colour: ColourRaster): GreyRaster {
+  const grey = createGrey(colour);
+  const [from, to] = [pixelsOf(colour), grey.data];
+  for (let i = 0; i < to.length; i++) to[i] = luminance(from[i]);
+  return grey;
+}
+
+export function toColour(grey: GreyRaster): ColourRaster {
+  const colour = createColour(grey);
+  const [from, to] = [grey.data, pixelsOf(colour)];
+  for (let i = 0; i < to.length; i++) to[i] = OPAQUE | (from[i] * 0x010101);
+  return colour;
+}
+
+export function unpackBits({ width, height, bits }: BitRaster): GreyRaster {
+  const grey = createGrey({ width, height });
+  const { data } = grey;
+  const stride = bits.length / height;
+  for (let y = 0, i = 0; y < height; y++) {
+    for (let x = 0; x < width; x++)
+      data[i++] = (bits[y * stride + (x >> 3)] << (24 + (x & 7))) >> 31;
+  }
+  return grey;
+}
+
+/** Whole pixels in the proportions of `shape`, with exactly this long edge. */
+export function withLongEdge(shape: Size, longEdge: number): Size {
+  const { width, height } = fitInside(shape, { width: longEdge, height: longEdge });
+  return { width: Math.max(1, Math.round(width)), height: Math.max(1, Math.round(height)) };
+}
+
+export function longEdgeOf({ width, height }: Size): number {
+  return Math.max(width, height);
 }
