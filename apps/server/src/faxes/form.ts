@@ -1,0 +1,69 @@
+import { writeFile, type FileHandle } from 'node:fs/promises';
+
+import { FAX_LIMITS } from '@flatleaf/contract/fax';
+import busboy from 'busboy';
+import type { Request } from 'express';
+
+import { Refusal } from '../refusal';
+
+/** Busboy cuts a part at its limit, so each is above what the contract allows. */
+const LIMITS = { files: 1, fileSize: FAX_LIMITS.bytes + 1, fields: 16, fieldSize: 16_384 };
+const MAX_BODY_BYTES = LIMITS.fileSize + LIMITS.fields * LIMITS.fieldSize;
+
+const TOO_LARGE = `A fax can be at most ${FAX_LIMITS.bytes / 1e6} MB.`;
+const UNREADABLE = 'The upload is not a complete multipart form.';
+
+/** Streams a multipart request's one file into `upload` and returns its text fields. */
+export async function readForm(
+  request: Request,
+  upload: FileHandle,
+): Promise<Record<string, string>> {
+  if (!request.is('multipart/form-data')) {
+    throw new Refusal('not-multipart', 'Send the PDF and its fields as multipart/form-data.');
+  }
+  if (Number(request.get('Content-Length')) > MAX_BODY_BYTES) {
+    throw new Refusal('too-large', TOO_LARGE);
+  }
+  const form = openForm(request);
+  const fields = new Map<string, string>();
+  let written: Promise<void> | undefined;
+
+  try {
+    await new Promise((resolve, reject) => {
+      const refuse = (message: string): void => reject(new Refusal('invalid-request', message));
+      form.on('field', (name, value) => {
+        if (fields.has(name)) refuse(`The form has more than one ${name}.`);
+        fields.set(name, value);
+      });
+      form.on('file', (_name, file) => {
+        file.on('limit', () => reject(new Refusal('too-large', TOO_LARGE)));
+        file.on('error', () => refuse(UNREADABLE));
+        written = writeFile(upload, file);
+        written.catch(reject);
+      });
+      form.on('filesLimit', () => refuse('Attach only one PDF.'));
+      form.on('fieldsLimit', () => refuse('The form has too many fields.'));
+      form.on('error', () => refuse(UNREADABLE));
+      form.on('close', resolve);
+      request.on('error', () => refuse(UNREADABLE));
+      if (request.destroyed) refuse(UNREADABLE);
+      request.pipe(form);
+    });
+  } finally {
+    // Discard the rest, as most clients read no answer until they have sent everything.
+    request.unpipe(form).resume();
+    form.destroy();
+  }
+
+  if (!written) throw new Refusal('invalid-request', 'Attach the PDF to fax.');
+  await written;
+  return Object.fromEntries(fields);
+}
+
+function openForm({ headers }: Request): busboy.Busboy {
+  try {
+    return busboy({ headers, limits: LIMITS });
+  } catch {
+    throw new Refusal('invalid-request', UNREADABLE);
+  }
+}

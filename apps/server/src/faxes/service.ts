@@ -1,0 +1,19 @@
+import type { FileHandle } from 'node:fs/promises';
+
+import type { FaxReceipt, FaxReport, FaxRequest } from '@flatleaf/contract/fax';
+
+export interface FaxSubmission {
+  request: FaxRequest;
+  /** The uploaded file, within the size limit but not yet read. Open until `accept` settles. */
+  upload: FileHandle;
+  idempotencyKey: string | undefined;
+  /** The network address that the request came from. */
+  address: string;
+}
+
+/** What stands behind the two fax calls. */
+export interface FaxService {
+  /** Rejects with a `Refusal` when the fax will not be sent. */
+  accept(submission: FaxSubmission): Promise<FaxReceipt>;
+  report(serverJobId: string): Promise<FaxReport | undefined>;
+}
