@@ -1,3 +1,3 @@
-import type { Part } from '../part';
+import { bundled, type Part } from '../part';
 
-export const pdfParts: Record<string, Part> = {};
+export const pdfParts: Record<string, Part> = { 'pdf-writer': bundled('pdf/writer.ts') };

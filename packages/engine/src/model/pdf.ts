@@ -1,0 +1,27 @@
+import type { Size } from './plane';
+import type { Quality, Sheet } from './sheet';
+import type { Word } from './words';
+
+/** In millimetres. */
+export const PAPERS = {
+  a4: { width: 210, height: 297 },
+  letter: { width: 215.9, height: 279.4 },
+} as const satisfies Record<string, Size>;
+export type Paper = keyof typeof PAPERS;
+
+export interface PdfStyle {
+  quality: Quality;
+  paper: Paper;
+  /**
+   * `fitted` gives each page its picture's shape. `print` puts it on a whole sheet. `fax` does too,
+   * always upright, in black and white and clear of the header line.
+   */
+  layout: 'fitted' | 'print' | 'fax';
+  footer: string | null;
+}
+
+export interface PdfPageSource {
+  sheet: Sheet;
+  /** Those under a redaction are left out of the file. */
+  words: Word[];
+}

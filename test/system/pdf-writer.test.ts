@@ -1,0 +1,60 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+import { openEngine } from '../support/engine';
+import { isDark, openImage, shareOf } from '../support/pdf';
+import { drawnSheet, makePdf, SENTENCES, setWords } from '../support/pdf-samples';
+
+let session;
+let folder;
+let pages;
+
+/** Any warning counts as a failure. */
+function run(program, ...parameters) {
+  const { status, stdout, stderr, error } = spawnSync(program, parameters);
+  if (error || status !== 0 || stderr.length > 0) throw error ?? new Error(String(stderr));
+  return stdout;
+}
+
+async function save(order) {
+  const path = join(folder, 'out.pdf');
+  await writeFile(path, await makePdf(session.engine, pages, order));
+  return path;
+}
+
+beforeAll(async () => {
+  session = await openEngine();
+  folder = await mkdtemp(join(tmpdir(), 'flatleaf-pdf-'));
+  const sheet = await drawnSheet('<rect x="60" y="720" width="480" height="8"/>');
+  pages = [{ sheet, words: setWords(SENTENCES) }, { sheet: { ...sheet, look: 'bw' } }];
+});
+afterAll(() => Promise.all([session.close(), rm(folder, { recursive: true })]));
+
+test('qpdf finds no fault, and poppler draws both kinds of page and reads 21 languages', async () => {
+  const path = await save();
+  expect(String(run('qpdf', '--check', path))).toContain('No syntax or stream encoding errors');
+  expect(
+    String(run('pdftotext', path, '-'))
+      .trim()
+      .split(/\n+/),
+  ).toEqual(SENTENCES);
+  for (const number of ['1', '2']) {
+    const pixels = await openImage(run('pdftoppm', '-png', '-f', number, '-singlefile', path));
+    expect(shareOf(pixels, isDark, { x: 0.2, y: 0.902, w: 0.6, h: 0.005 })).toBe(1);
+    expect(shareOf(pixels, isDark, { x: 0, y: 0, w: 1, h: 0.89 })).toBe(0);
+  }
+});
+
+test.each(['abcd1', 'crème brûlée', 'пароль'])('qpdf needs the password %s', async (password) => {
+  const path = await save({ password, title: 'Tax return' });
+  expect(() => run('qpdf', '--check', path)).toThrow('invalid password');
+  const report = String(run('qpdf', `--password=${password}`, '--check', path));
+  expect(report).toMatch(/R = 6[^]*print high resolution: allowed[^]*AESv3/);
+  expect(report).not.toContain('not allowed');
+  expect(String(run('pdfinfo', '-upw', password, path))).toContain('Tax return');
+  expect(String(run('pdftotext', '-upw', password, path, '-'))).toContain(SENTENCES[12]);
+});
