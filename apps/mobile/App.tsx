@@ -1,0 +1,15 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ServicesContext } from './context/ServicesContext';
+import type { Services } from './lib/features/services';
+
+const routes = require.context('./app');
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routes} />
+    </ServicesContext>
+  );
+}

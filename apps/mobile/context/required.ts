@@ -1,0 +1,12 @@
+import { createContext, use, type Context } from 'react';
+
+/** A context with no default, and the hook that reads it. */
+export function createRequiredContext<Value>(name: string): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+  function useRequired(): Value {
+    const value = use(context);
+    if (value === null) throw new Error(`${name} has no provider.`);
+    return value;
+  }
+  return [context, useRequired];
+}

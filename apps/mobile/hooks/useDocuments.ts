@@ -1,0 +1,30 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useServices } from '../context/ServicesContext';
+import type { Listing } from '../lib/features/documents/catalogue';
+import type { DocumentDetails, ScanDocument } from '../lib/features/documents/types';
+
+export function useListing(): UseQueryResult<Listing> {
+  const { library } = useServices();
+  // An unchanged summary is the same object already, so there is nothing to compare.
+  return useQuery({ queryKey: ['library'], queryFn: library.list, structuralSharing: false });
+}
+
+export function useDocumentDetails(id: string): UseQueryResult<DocumentDetails> {
+  const { library } = useServices();
+  return useQuery({
+    queryKey: ['document', id, 'details'],
+    queryFn: () => library.details(id),
+    gcTime: 0,
+  });
+}
+
+/** Fails while the document is locked. Its pages leave memory with the last screen that shows them. */
+export function useDocument(id: string): UseQueryResult<ScanDocument> {
+  const { library } = useServices();
+  return useQuery({
+    queryKey: ['document', id, 'pages'],
+    queryFn: () => library.open(id).load(),
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,108 @@
+import type { FileStore } from '../../platform/files/types';
+import type { KeyValueStore } from '../../platform/keyValue';
+import { logFault } from '../../platform/log';
+import { parseJson } from '../storage/json';
+import { revisionNumbers } from '../storage/revisions';
+import { folderOf, type Shelf } from './shelf';
+import { summarise, summarySchema, type DocumentSummary } from './summary';
+
+/** An edit rewrites one shard, and each stays far below Android's limit for one value. */
+const SHARDS = 16;
+
+/** The check of every folder pauses after this many, to leave the thread to the screen. */
+const CHECKED_AT_ONCE = 20;
+const PAUSE_MS = 20;
+
+export interface Listing {
+  documents: DocumentSummary[];
+  /** Folders with no readable record. They are kept, and reported to the user. */
+  unreadable: string[];
+}
+
+const shardSchema = summarySchema.array();
+const shardOf = (id: string): number => parseInt(id.slice(-1), 36) % SHARDS || 0;
+const shardKey = (shard: number): string => `library.${shard}`;
+
+/**
+ * The summaries of all documents. A copy in the key-value store makes the start quick, but the
+ * folders are the truth: whatever is missing from the copy or behind is read from them again.
+ */
+export class Catalogue {
+  private readonly summaries = new Map<string, DocumentSummary>();
+  private readonly unreadable = new Set<string>();
+  /** Updates run in order, and `list` waits for those under way. */
+  private settled: Promise<void> | undefined;
+
+  constructor(
+    private readonly shelf: Shelf,
+    private readonly files: FileStore,
+    private readonly keyValue: KeyValueStore,
+  ) {}
+
+  async list(): Promise<Listing> {
+    await this.load();
+    return { documents: [...this.summaries.values()], unreadable: [...this.unreadable] };
+  }
+
+  update(id: string): Promise<void> {
+    return (this.settled = this.load().then(() => this.reread([id])));
+  }
+
+  /** Holds every summary against its folder, tidies what a crash left, and reports each repair. */
+  async verify(onRepair: (id: string) => void): Promise<void> {
+    const { documents } = await this.list();
+    documents.sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
+    for (const [index, { id, revision, fileCount }] of documents.entries()) {
+      const names = await this.files.list(folderOf(id));
+      if (revisionNumbers(names)[0] !== revision || names.length !== fileCount + 1) {
+        await this.shelf.tidy(id).catch(logFault);
+        await this.update(id);
+        onRepair(id);
+      }
+      if ((index + 1) % CHECKED_AT_ONCE === 0) await new Promise((go) => setTimeout(go, PAUSE_MS));
+    }
+  }
+
+  private load(): Promise<void> {
+    return (this.settled ??= this.readCopy().catch((error: unknown) => {
+      this.settled = undefined;
+      throw error;
+    }));
+  }
+
+  private async readCopy(): Promise<void> {
+    const [ids, ...shards] = await Promise.all([
+      this.shelf.ids(),
+      ...Array.from({ length: SHARDS }, (_, shard) =>
+        this.keyValue.getItem(shardKey(shard)).catch(logFault),
+      ),
+    ]);
+    const unknown = new Set(ids);
+    for (const summary of shards.flatMap((shard) => parseJson(shardSchema, shard ?? null) ?? [])) {
+      if (unknown.delete(summary.id)) this.summaries.set(summary.id, summary);
+    }
+    await this.reread([...unknown]);
+    for (const id of unknown) {
+      // Not awaited: another tab may be in the middle of making it.
+      if (!this.summaries.has(id) && !this.unreadable.has(id)) this.shelf.tidy(id).catch(logFault);
+    }
+  }
+
+  private async reread(ids: string[]): Promise<void> {
+    for (let start = 0; start < ids.length; start += CHECKED_AT_ONCE) {
+      await Promise.all(ids.slice(start, start + CHECKED_AT_ONCE).map((id) => this.summarise(id)));
+    }
+    for (const shard of new Set(ids.map(shardOf))) {
+      const members = [...this.summaries.values()].filter(({ id }) => shardOf(id) === shard);
+      await this.keyValue.setItem(shardKey(shard), JSON.stringify(members)).catch(logFault);
+    }
+  }
+
+  private async summarise(id: string): Promise<void> {
+    const [read] = await Promise.allSettled([this.shelf.find(id)]);
+    this.summaries.delete(id);
+    this.unreadable.delete(id);
+    if (read.status === 'rejected') this.unreadable.add(id);
+    else if (read.value) this.summaries.set(id, summarise(read.value));
+  }
+}

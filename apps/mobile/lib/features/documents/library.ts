@@ -1,0 +1,117 @@
+import type { Coordinator } from '../../platform/coordinator/types';
+import type { Cryptography } from '../../platform/cryptography/types';
+import type { FileStore } from '../../platform/files/types';
+import type { KeyValueStore } from '../../platform/keyValue';
+import { logFault } from '../../platform/log';
+import { Catalogue, type Listing } from './catalogue';
+import { openDoor } from './door';
+import { DocumentMissingError } from './errors';
+import { Shelf } from './shelf';
+import { checkedTitle, titleFrom } from './title';
+import {
+  STORED_FORMAT,
+  type Description,
+  type DocumentDetails,
+  type DocumentRecord,
+  type Door,
+  type Draft,
+  type Seal,
+} from './types';
+
+export interface Device {
+  files: FileStore;
+  keyValue: KeyValueStore;
+  coordinator: Coordinator;
+  cryptography: Cryptography;
+}
+
+export type NewDocument = Partial<Omit<Description, 'deletedAt'>> & { seal?: Seal | null };
+
+export interface Library {
+  /** Every document, those in the trash too. */
+  list: () => Promise<Listing>;
+  details: (id: string) => Promise<DocumentDetails>;
+  open: (id: string) => Door;
+  /** Makes a document of the pages that `fill` adds, or nothing if it throws. Returns its id. */
+  create: (details: NewDocument, fill: (draft: Draft) => Promise<unknown>) => Promise<string>;
+  /** Needs no key, and leaves the document's date alone. */
+  describe: (id: string, changes: Partial<Description>) => Promise<void>;
+  /** Holds a locked document's key in memory, or with null forgets it. */
+  holdKey: (id: string, seal: Seal | null) => void;
+  /** Hears of a document that was made, changed, removed, unlocked or locked again. */
+  subscribe: (listener: (id: string) => void) => () => void;
+  /** Repairs what a crash left behind. Called once the first screen is up. */
+  recover: () => Promise<void>;
+  /** For deleting and for backups, which work on whole folders and need no key. */
+  shelf: Shelf;
+  files: FileStore;
+}
+
+function emptyRecord(
+  id: string,
+  { title, folder, ocrLanguage, seal }: NewDocument,
+): DocumentRecord {
+  const now = new Date().toISOString();
+  return {
+    format: STORED_FORMAT,
+    id,
+    title: titleFrom(title),
+    createdAt: now,
+    updatedAt: now,
+    deletedAt: null,
+    folder: folder ?? null,
+    ocrLanguage: ocrLanguage ?? null,
+    pageOrder: [],
+    locked: Boolean(seal),
+    passwordHashRef: null,
+    lock: seal?.lock ?? null,
+    files: [],
+    pages: [],
+  };
+}
+
+export function createLibrary({ files, keyValue, coordinator, cryptography }: Device): Library {
+  const shelf = new Shelf(files, coordinator);
+  const catalogue = new Catalogue(shelf, files, keyValue);
+  const keys = new Map<string, Seal>();
+  const parts = { files, cryptography, shelf, keys };
+  const listeners = new Set<(id: string) => void>();
+
+  function notify(id: string): void {
+    for (const listener of listeners) listener(id);
+  }
+
+  shelf.onChange((id) => {
+    catalogue.update(id).catch(logFault);
+    notify(id);
+  });
+
+  return {
+    shelf,
+    files,
+    list: () => catalogue.list(),
+    details: (id) => shelf.get(id),
+    open: (id) => openDoor(parts, id),
+    async create(details, fill) {
+      const record = emptyRecord(cryptography.uuid(), details);
+      await openDoor(parts, record.id, { record, seal: details.seal ?? null }).edit(fill);
+      return record.id;
+    },
+    describe: (id, changes) =>
+      shelf.commit(id, (current) => {
+        if (!current) throw new DocumentMissingError();
+        const record = { ...current, ...changes };
+        return Promise.resolve({ ...record, title: checkedTitle(record.title) });
+      }),
+    holdKey(id, seal) {
+      if (seal) keys.set(id, seal);
+      else keys.delete(id);
+      notify(id);
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    recover: () => catalogue.verify(notify),
+  };
+}
