@@ -16,7 +16,8 @@ export interface Pixels extends Size {
 
 export interface OpenedPage {
   millimetres: Size;
-  images: (Size & { oneBit: boolean })[];
+  /** A 1-bit image comes with its packed rows. */
+  images: (Size & { oneBit: boolean; bits?: Uint8Array })[];
   text: string;
   /** Where each run of text starts and ends on its baseline, in fractions from the top left. */
   runs: { text: string; from: number[]; to: number[] }[];
@@ -52,8 +53,11 @@ async function readImages(page: PDFPageProxy): Promise<OpenedPage['images']> {
   const drawn = argsArray.filter((_, i) => fnArray[i] === OPS.paintImageXObject);
   return Promise.all(
     drawn.map(async ([id, width, height]) => {
-      const { kind } = await new Promise<{ kind: number }>((got) => page.objs.get(id, got));
-      return { width, height, oneBit: kind === ImageKind.GRAYSCALE_1BPP };
+      const { kind, data } = await new Promise<{ kind: number; data: Uint8Array }>((got) =>
+        page.objs.get(id, got),
+      );
+      const oneBit = kind === ImageKind.GRAYSCALE_1BPP;
+      return { width, height, oneBit, bits: oneBit ? data : undefined };
     }),
   );
 }
