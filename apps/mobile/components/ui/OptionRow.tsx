@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../context/AppearanceContext';
+import type { Option } from '../../context/PromptsContext';
+import { Badge } from './Badge';
+import { Icon } from './Icon';
+import { layout } from './layout';
+import { Text } from './Text';
+import { Tile } from './Tile';
+import { Touchable } from './Touchable';
+
+type Props = {
+  option: Option<unknown>;
+  /** Leave out for an action, as opposed to one state of a setting. */
+  chosen?: boolean;
+  onPress: () => void;
+};
+
+export function OptionRow({ option, chosen, onPress }: Props): ReactNode {
+  const { tones } = usePalette();
+  const { label, detail, icon, tone, badge, disabled } = option;
+  return (
+    <Touchable
+      role={chosen === undefined ? 'button' : 'radio'}
+      aria-checked={chosen}
+      disabled={disabled}
+      onPress={onPress}
+      style={[layout.row, styles.row]}
+    >
+      {icon && <Tile icon={icon} tone={tone} size={36} />}
+      <View style={layout.fill}>
+        <Text variant="row" weight={chosen ? 600 : 400} tone={tone === 'danger' ? tone : undefined}>
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="detail" tone="secondary">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {badge ? <Badge label={badge} tone={tone} /> : null}
+      {chosen && <Icon name="check" size={20} colour={tones.brand.text} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ row: { minHeight: 48, paddingVertical: 6 } });

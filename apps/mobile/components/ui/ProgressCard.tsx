@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { strings } from '../../lib/i18n';
+import { sizes, type Tone } from '../../lib/theme/tokens';
+import { Button } from './Button';
+import { Card } from './Card';
+import { layout } from './layout';
+import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
+
+type Props = {
+  title: string;
+  detail?: string;
+  progress?: number;
+  tone?: Tone;
+  onCancel?: () => void;
+};
+
+export function ProgressCard({
+  title,
+  detail,
+  progress,
+  tone = 'brand',
+  onCancel,
+}: Props): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <View style={layout.row}>
+        <View aria-live="polite" style={layout.fill}>
+          <Text weight={600}>{title}</Text>
+          {detail ? (
+            <Text variant="detail" tone="secondary">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {progress !== undefined && (
+          <Text variant="figure" tone={tone}>
+            {strings.common.percent(progress)}
+          </Text>
+        )}
+      </View>
+      <ProgressBar label={title} progress={progress} tone={tone} />
+      {onCancel && (
+        <Button
+          variant="quiet"
+          tone="neutral"
+          label={strings.common.cancel}
+          onPress={onCancel}
+          style={styles.cancel}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12, padding: sizes.gutter },
+  cancel: { marginVertical: -6 },
+});
