@@ -6,6 +6,7 @@ import { browserOnlyParts, intakeParts } from './parts/intake';
 import { pageParts } from './parts/page';
 import { pdfParts } from './parts/pdf';
 import { textParts } from './parts/text';
+import { webViewParts } from './parts/webview';
 
 const parts: Record<string, Part> = {
   worker: bundled('worker/main.ts', { format: 'iife' }),
@@ -16,12 +17,15 @@ const parts: Record<string, Part> = {
   ...textParts,
 };
 
-const partsByPlatform = { native: parts, web: { ...parts, ...browserOnlyParts } };
+const partsByPlatform = {
+  native: { ...parts, ...webViewParts },
+  web: { ...parts, ...browserOnlyParts },
+};
 
 const dist = new URL('../dist/', import.meta.url);
 await mkdir(dist, { recursive: true });
 await Promise.all(
-  Object.entries(partsByPlatform.web).map(async ([name, make]) =>
+  Object.entries({ ...partsByPlatform.native, ...partsByPlatform.web }).map(async ([name, make]) =>
     writeFile(new URL(`${name}.bin`, dist), await make()),
   ),
 );
