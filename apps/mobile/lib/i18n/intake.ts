@@ -1,1 +1,20 @@
-export const intake = { failures: {} };
+import { IMPORT_LIMITS } from '@flatleaf/engine/model/intake';
+
+const { imageBytes, imagePixels, pdfBytes, pdfPages } = IMPORT_LIMITS;
+
+export const intake = {
+  importPdf: 'Import PDF',
+  failures: {
+    'file-empty': 'This file is empty. Download or save it again.',
+    'not-an-image': 'This file is not a JPEG, PNG, HEIC, WebP, AVIF or GIF image.',
+    'image-damaged': 'This image is damaged or cut off. Download or save it again.',
+    'image-too-large': `This image is too large. The limit is ${imageBytes / 1e6} MB.`,
+    'image-too-many-pixels': `This image is too large. The limit is ${imagePixels / 1e6} megapixels.`,
+    'not-a-pdf': 'This file is not a PDF.',
+    'pdf-damaged': 'This PDF is damaged or cut off. Download it again, or ask for a new copy.',
+    'pdf-too-large': `This PDF is too large. The limit is ${pdfBytes / 1e6} MB.`,
+    'pdf-too-many-pages': `This PDF has too many pages. The limit is ${pdfPages.toLocaleString('en')} pages.`,
+    'pdf-needs-password': 'This PDF needs its password to open.',
+    'pdf-wrong-password': 'Wrong password. Try again.',
+  },
+};

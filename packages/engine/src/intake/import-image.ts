@@ -6,8 +6,9 @@ import { EngineError, toFailure } from '../model/failure';
 import { IMPORT_LIMITS } from '../model/intake';
 import type { Size } from '../model/plane';
 import type { JobTools } from '../worker/job';
+import { isCutOff } from './cut-off';
 import { loadHeicDecoder } from './heic';
-import { stripUprightJpeg } from './jpeg';
+import { stripPlainJpeg } from './jpeg';
 
 /** The largest canvas that iOS makes. */
 const CANVAS_PIXELS = 16_700_000;
@@ -39,12 +40,13 @@ export async function importImage(
   if (header.width * header.height > IMPORT_LIMITS.imagePixels) {
     throw new EngineError('image-too-many-pixels');
   }
+  if (isCutOff(file, header.type)) throw new EngineError('image-damaged');
 
   const decodeHeic = header.type === 'heic' ? await loadHeicDecoder(tools) : null;
   let bitmap: ImageBitmap;
   let untouched: Blob | null;
   try {
-    untouched = header.type === 'jpeg' ? stripUprightJpeg(file) : null;
+    untouched = header.type === 'jpeg' ? stripPlainJpeg(file) : null;
     bitmap = await (decodeHeic?.(file) ?? createImageBitmap(untouched ?? new Blob([file])));
   } catch (error) {
     throw new EngineError('image-damaged', toFailure(error).message);

@@ -1,4 +1,5 @@
 import type { Job } from '../worker/job';
 import { importImage } from './import-image';
+import { readPdf } from './read-pdf';
 
-export const intakeJobs = { importImage } satisfies Record<string, Job>;
+export const intakeJobs = { importImage, readPdf } satisfies Record<string, Job>;

@@ -1,5 +1,6 @@
 import type { Bytes } from '../model/bytes';
 
+const LAST_FRAME_MARKER = 0xc2;
 const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
 const FIRST_APPLICATION_MARKER = 0xe0;
@@ -34,6 +35,10 @@ function isNamed(segment: Bytes, name: string): boolean {
   return String.fromCharCode(...segment.subarray(4, 4 + name.length)) === name;
 }
 
+function isCmykFrame(segment: Bytes): boolean {
+  return segment[1] <= LAST_FRAME_MARKER && segment[9] === 4;
+}
+
 /** Whether an Exif segment asks for a turn or a flip. */
 function asksForTurn(exif: Bytes): boolean {
   const tiff = new DataView(exif.slice(10).buffer);
@@ -49,12 +54,13 @@ function asksForTurn(exif: Bytes): boolean {
 }
 
 /**
- * The same compressed pixels with no metadata, or null if they are not stored upright. Throws if
- * the file is cut off, which browsers would hide by drawing the rest in grey.
+ * The same compressed pixels with no metadata, or null if they are turned or in print colours.
+ * Throws if the file is cut off, which browsers would hide by drawing the rest in grey.
  */
-export function stripUprightJpeg(file: Bytes): Blob | null {
+export function stripPlainJpeg(file: Bytes): Blob | null {
   const segments = splitSegments(file);
   if (segments.some((segment) => isNamed(segment, 'Exif') && asksForTurn(segment))) return null;
+  if (segments.some(isCmykFrame)) return null;
   return new Blob(
     segments.filter(
       (segment) =>
