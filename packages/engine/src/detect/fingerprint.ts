@@ -1,4 +1,4 @@
-import { project, squareToQuad } from '../geometry/homography';
+import { invert, project, squareToQuad } from '../geometry/homography';
 import { boxCorners, clamp, mapQuad } from '../geometry/quad';
 import type { ColourRaster } from '../image/raster';
 import type { Bytes } from '../model/bytes';
@@ -8,23 +8,35 @@ import { soften } from './soften';
 
 /** The margins are left out, as the desk shows there when the outline is a little off. */
 const BODY = boxCorners({ x: 0.04, y: 0.04, w: 0.92, h: 0.92 });
-const SAMPLES_PER_CELL = 4;
 
+/** Every pixel is shared out between its four nearest cells: sampling would alias the print. */
 function brightnessOfCells({ data, width, height }: ColourRaster, corners: Quad): Float32Array {
   const toFrame = squareToQuad(corners);
-  const m = squareToQuad(mapQuad(BODY, (corner) => project(toFrame, corner)));
-  const cells = new Float32Array(CELLS * CELLS);
-  const samples = CELLS * SAMPLES_PER_CELL;
-  for (let row = 0; row < samples; row++) {
-    const first = ((row / SAMPLES_PER_CELL) | 0) * CELLS;
-    for (let column = 0; column < samples; column++) {
-      const { x, y } = project(m, { x: column / samples, y: row / samples });
-      const green =
-        data[(clamp(y | 0, 0, height - 1) * width + clamp(x | 0, 0, width - 1)) * 4 + 1];
-      cells[first + ((column / SAMPLES_PER_CELL) | 0)] += green / SAMPLES_PER_CELL ** 2;
+  const toBody = invert(squareToQuad(mapQuad(BODY, (corner) => project(toFrame, corner))));
+  const [sums, weights] = [new Float32Array(CELLS ** 2), new Float32Array(CELLS ** 2)];
+  const share = (cell: number, weight: number, level: number): void => {
+    sums[cell] += weight * level;
+    weights[cell] += weight;
+  };
+  for (let row = 1; row < height; row += 2) {
+    for (let column = 1; column < width; column += 2) {
+      const spot = project(toBody, { x: column, y: row });
+      if (spot.x < 0 || spot.y < 0 || spot.x >= 1 || spot.y >= 1) continue;
+      const green = (row * width + column) * 4 + 1;
+      const above = green - width * 4;
+      const level = (data[green] + data[green - 4] + data[above] + data[above - 4]) / 4;
+      const x = spot.x * (CELLS - 1);
+      const y = spot.y * (CELLS - 1);
+      const right = x - (x | 0);
+      const down = y - (y | 0);
+      const cell = (y | 0) * CELLS + (x | 0);
+      share(cell, (1 - right) * (1 - down), level);
+      share(cell + 1, right * (1 - down), level);
+      share(cell + CELLS, (1 - right) * down, level);
+      share(cell + CELLS + 1, right * down, level);
     }
   }
-  return cells;
+  return sums.map((sum, cell) => sum / (weights[cell] || 1));
 }
 
 /** Maps where the words on a page begin and end. The corners are in pixels. */
@@ -38,7 +50,7 @@ export function takeFingerprint(frame: ColourRaster, corners: Quad): Bytes {
     for (let i = row * CELLS + 2; i < (row + 1) * CELLS - 2; i++) {
       // Differences taken both ways drop rules and the rhythm of lines, which similar pages share.
       const detail = 2 * bump(i) - bump(i - 2 * CELLS) - bump(i + 2 * CELLS);
-      cells[i] = clamp(Math.round(PLAIN_PAPER + 100 * detail), 0, 255);
+      cells[i] = clamp(Math.round(PLAIN_PAPER + 300 * detail), 0, 255);
     }
   }
   return cells;
