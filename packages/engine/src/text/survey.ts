@@ -1,0 +1,93 @@
+import { type GreyRaster, longEdgeOf } from '../image/raster';
+import type { Point } from '../model/plane';
+import { heightOf, widthOf } from './bounds';
+import { type Blot, findBlots, findInk, type InkMask } from './ink';
+import { bestOf, medianOf, sumOf } from './statistics';
+
+/** How the text lies on a page. It cannot tell up from down. */
+export interface Survey {
+  letters: Blot[];
+  /** Pixels across a line that a typical letter takes. */
+  letterHeight: number;
+  /** Whether the lines run down the page. */
+  sideways: boolean;
+  /** Degrees clockwise, within 45, by which the lines miss the page's axis. */
+  skew: number;
+}
+
+const SMALLEST_LETTER = 5;
+const SAMPLES = 12_000;
+
+const sizeOf = (blot: Blot): number => Math.max(widthOf(blot), heightOf(blot));
+const thicknessOf = (blot: Blot): number => Math.min(widthOf(blot), heightOf(blot));
+
+function sampleInk({ width, data }: InkMask, letters: Blot[]): Point[] {
+  const step = Math.ceil(sumOf(letters, ({ area }) => area) / SAMPLES);
+  const points: Point[] = [];
+  let seen = 0;
+  for (const { left, top, right, bottom } of letters) {
+    for (let y = top; y < bottom; y++) {
+      for (let x = left; x < right; x++) {
+        if (data[y * width + x] && seen++ % step === 0) points.push({ x, y });
+      }
+    }
+  }
+  return points;
+}
+
+/**
+ * Scores an angle by how sharply ink and gaps alternate across it. Counting in bands only `reach`
+ * letters long keeps a tall receipt's columns from outweighing its short rows.
+ */
+function stripiness(
+  points: Point[],
+  radius: number,
+  letterSize: number,
+  reach: number,
+): (degrees: number) => number {
+  const [bin, band, lag] = [letterSize / 4, letterSize * reach, 4];
+  const bins = Math.ceil((2 * radius) / bin) + lag;
+  const counts = new Uint16Array(bins * Math.ceil((2 * radius) / band));
+  return (degrees) => {
+    const [cos, sin] = [Math.cos((degrees * Math.PI) / 180), Math.sin((degrees * Math.PI) / 180)];
+    counts.fill(0);
+    for (const { x, y } of points) {
+      const along = Math.floor((radius + x * cos + y * sin) / band);
+      counts[along * bins + Math.floor((radius - x * sin + y * cos) / bin)]++;
+    }
+    let score = 0;
+    for (let i = lag; i < counts.length; i++) score += (counts[i] - counts[i - lag]) ** 2;
+    return score;
+  };
+}
+
+function around(centre: number, step: number, count: number): number[] {
+  return Array.from({ length: 2 * count }, (_, i) => centre + (i - count) * step);
+}
+
+/** Null when nothing on the evenly lit page could be a letter. */
+export function surveyPage(page: GreyRaster): Survey | null {
+  const ink = findInk(page);
+  const candidates = findBlots(ink).filter(
+    (blot) =>
+      sizeOf(blot) >= SMALLEST_LETTER &&
+      sizeOf(blot) < Math.min(longEdgeOf(page) / 3, 12 * thicknessOf(blot)),
+  );
+  // Weighing by size keeps a crowd of specks from passing for the text.
+  const size = medianOf(candidates, sizeOf, thicknessOf);
+  const letters = candidates.filter((blot) => sizeOf(blot) > size / 4);
+  if (letters.length === 0) return null;
+
+  const typical = letters.filter((blot) => sizeOf(blot) < 4 * size);
+  const points = sampleInk(ink, typical);
+  const radius = Math.hypot(page.width, page.height);
+  const rough = bestOf(around(45, 3, 30), stripiness(points, radius, size, 10)) ?? 0;
+  const angle = bestOf(around(rough, 0.2, 15), stripiness(points, radius, size, 40)) ?? 0;
+  const sideways = angle > 45;
+  return {
+    letters,
+    letterHeight: medianOf(typical, sideways ? widthOf : heightOf, thicknessOf),
+    sideways,
+    skew: sideways ? angle - 90 : angle,
+  };
+}
