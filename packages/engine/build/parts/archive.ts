@@ -1,3 +1,3 @@
-import type { Part } from '../part';
+import { bundled, type Part } from '../part';
 
-export const archiveParts: Record<string, Part> = {};
+export const archiveParts: Record<string, Part> = { zip: bundled('archive/zip.ts') };
