@@ -7,6 +7,8 @@ import { fax } from './fax';
 import { intake } from './intake';
 import { library } from './library';
 import { markup } from './markup';
+import { premium } from './premium';
+import { protection } from './protection';
 import { recognition } from './recognition';
 import { settings } from './settings';
 import { storage } from './storage';
@@ -22,6 +24,8 @@ export const strings = {
   intake,
   library,
   markup,
+  premium,
+  protection,
   recognition,
   settings,
   storage,

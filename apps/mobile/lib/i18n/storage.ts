@@ -4,6 +4,8 @@ export const storage = {
     'This document cannot be read. It is damaged, or was saved by a newer Flatleaf. Its files have been kept.',
   locked: 'This document is locked. Unlock it and try again.',
   missing: 'This document is no longer here.',
+  cannotOpen: 'Cannot open this document',
+  crashed: 'Flatleaf hit a snag. Your documents are safe.',
   pageMissing: 'This page is no longer in the document.',
   pictureMissing: 'This image cannot be shown',
   splitNeedsRest: 'Leave at least one page in this document.',

@@ -22,8 +22,8 @@ export interface DoorParts {
   files: FileStore;
   cryptography: Cryptography;
   shelf: Shelf;
-  /** The keys of the documents that are unlocked now. */
-  keys: ReadonlyMap<string, Seal>;
+  /** The keys of the documents that are unlocked now: two for one whose password is changing. */
+  keys: ReadonlyMap<string, Seal[]>;
 }
 
 const pagesSchema = pageSchema.array();
@@ -39,16 +39,17 @@ export function openDoor(
   id: string,
   fresh?: { record: DocumentRecord; seal: Seal | null },
 ): Door {
-  let kept = fresh?.seal ?? keys.get(id);
+  const kept = new Set(fresh?.seal ? [fresh.seal] : keys.get(id));
 
   const locate = (path: string, lock: Lock | null = null): string =>
     `${folderOf(id)}/${storedName(path, lock)}`;
 
   function sealOf({ lock }: DocumentRecord): Seal | null {
     if (!lock) return null;
-    kept = [kept, keys.get(id)].find((seal) => seal?.lock.id === lock.id);
-    if (!kept) throw new DocumentLockedError();
-    return kept;
+    keys.get(id)?.forEach((held) => kept.add(held));
+    const seal = [...kept].find((held) => held.lock.id === lock.id);
+    if (!seal) throw new DocumentLockedError();
+    return seal;
   }
 
   async function read(path: string, seal: Seal | null): Promise<Bytes> {

@@ -36,8 +36,9 @@ export interface Library {
   create: (details: NewDocument, fill: (draft: Draft) => Promise<unknown>) => Promise<string>;
   /** Needs no key, and leaves the document's date alone. */
   describe: (id: string, changes: Partial<Description>) => Promise<void>;
-  /** Holds a locked document's key in memory, or with null forgets it. */
-  holdKey: (id: string, seal: Seal | null) => void;
+  /** Holds a locked document's key in memory, for every door that is opened until it is dropped. */
+  holdKey: (id: string, seal: Seal) => void;
+  dropKeys: (id: string) => void;
   /** Hears of a document that was made, changed, removed, unlocked or locked again. */
   subscribe: (listener: (id: string) => void) => () => void;
   /** Repairs what a crash left behind. Called once the first screen is up. */
@@ -73,7 +74,7 @@ function emptyRecord(
 export function createLibrary({ files, keyValue, coordinator, cryptography }: Device): Library {
   const shelf = new Shelf(files, coordinator);
   const catalogue = new Catalogue(shelf, files, keyValue);
-  const keys = new Map<string, Seal>();
+  const keys = new Map<string, Seal[]>();
   const parts = { files, cryptography, shelf, keys };
   const listeners = new Set<(id: string) => void>();
 
@@ -104,8 +105,11 @@ export function createLibrary({ files, keyValue, coordinator, cryptography }: De
         return Promise.resolve({ ...record, title: checkedTitle(record.title) });
       }),
     holdKey(id, seal) {
-      if (seal) keys.set(id, seal);
-      else keys.delete(id);
+      keys.set(id, [...(keys.get(id) ?? []), seal]);
+      notify(id);
+    },
+    dropKeys(id) {
+      keys.delete(id);
       notify(id);
     },
     subscribe(listener) {
