@@ -1,15 +1,22 @@
 import { ExpoRoot } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-import { ServicesContext } from './context/ServicesContext';
+import { Foundation } from './components/shell/Foundation';
 import type { Services } from './lib/features/services';
+
+type Props = {
+  services: Services;
+  /** Drawn above the app. */
+  children?: ReactNode;
+};
 
 const routes = require.context('./app');
 
-export function App({ services }: { services: Services }): ReactElement {
+export function App({ services, children }: Props): ReactNode {
   return (
-    <ServicesContext value={services}>
+    <Foundation services={services}>
       <ExpoRoot context={routes} />
-    </ServicesContext>
+      {children}
+    </Foundation>
   );
 }

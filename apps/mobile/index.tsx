@@ -2,8 +2,12 @@ import { registerRootComponent } from 'expo';
 
 import { App } from './App';
 import { createServices } from './createServices';
+import { createStoreBilling } from './lib/platform/billing';
+import { biometrics } from './lib/platform/biometrics';
 
 const services = createServices({
+  billing: createStoreBilling(),
+  biometrics,
   serverUrl: process.env.EXPO_PUBLIC_SERVER_URL?.trim().replace(/\/+$/, '') || null,
 });
 

@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '../context/ServicesContext';
 import type { Listing } from '../lib/features/documents/catalogue';
+import { DocumentLockedError } from '../lib/features/documents/errors';
 import type { DocumentDetails, ScanDocument } from '../lib/features/documents/types';
 
 export function useListing(): UseQueryResult<Listing> {
@@ -19,12 +20,19 @@ export function useDocumentDetails(id: string): UseQueryResult<DocumentDetails> 
   });
 }
 
-/** Fails while the document is locked. Its pages leave memory with the last screen that shows them. */
-export function useDocument(id: string): UseQueryResult<ScanDocument> {
+/** Null while the document is locked. Its pages leave memory with the last screen that shows them. */
+export function useDocument(id: string): UseQueryResult<ScanDocument | null> {
   const { library } = useServices();
   return useQuery({
     queryKey: ['document', id, 'pages'],
-    queryFn: () => library.open(id).load(),
+    queryFn: () =>
+      library
+        .open(id)
+        .load()
+        .catch((error: unknown) => {
+          if (error instanceof DocumentLockedError) return null;
+          throw error;
+        }),
     gcTime: 0,
   });
 }

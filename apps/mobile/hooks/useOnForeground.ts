@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { logFault } from '../lib/platform/log';
@@ -13,4 +13,20 @@ export function useOnForeground(work: () => Promise<unknown>): void {
     });
     return () => subscription.remove();
   }, []);
+}
+
+/** Runs `prompt` once, when it is `due` and the app is in front, where a system prompt can show. */
+export function useOnceInFront(due: boolean, prompt: () => void): void {
+  const done = useRef(false);
+  const attempt = useEffectEvent(() => {
+    if (done.current || AppState.currentState !== 'active') return;
+    done.current = true;
+    prompt();
+  });
+  useEffect(() => {
+    if (!due) return;
+    attempt();
+    const subscription = AppState.addEventListener('change', () => attempt());
+    return () => subscription.remove();
+  }, [due]);
 }
