@@ -43,7 +43,7 @@ const cryptography: Cryptography = {
 };
 
 export function emptyDisk(): Disk {
-  return { files: new Map(), keyValue: new Map(), keychain: new Map(), capacity: 1e12 };
+  return { files: new Map(), keyValue: new Map(), keychain: new Map(), capacity: Infinity };
 }
 
 export function usedBytes({ files }: Disk): number {
@@ -60,8 +60,17 @@ export function bootDevice(disk = emptyDisk()): TestDevice {
     throw new Error('The app was killed.');
   }
 
+  // The paths under each folder, so that a large library does not take quadratic time to build.
+  const known = new Map<string, Set<string>>();
+  function note(path: string): void {
+    for (const { index } of path.matchAll(/\//g)) {
+      const folder = path.slice(0, index);
+      known.set(folder, (known.get(folder) ?? new Set<string>()).add(path));
+    }
+  }
+  for (const path of disk.files.keys()) note(path);
   const under = (folder: string): string[] =>
-    [...disk.files.keys()].filter((path) => path.startsWith(`${folder}/`));
+    [...(known.get(folder) ?? [])].filter((path) => disk.files.has(path));
 
   const files: FileStore = {
     async read(path) {
@@ -71,6 +80,7 @@ export function bootDevice(disk = emptyDisk()): TestDevice {
     },
     async write(path, bytes) {
       if (disk.files.has(path)) throw new Error(`${path} would be overwritten.`);
+      note(path);
       const room = Math.max(0, await files.freeBytes());
       step(
         () => disk.files.set(path, bytes.length > room ? bytes.slice(0, room) : bytes),
@@ -85,7 +95,7 @@ export function bootDevice(disk = emptyDisk()): TestDevice {
       for (const file of disk.files.has(path) ? [path] : under(path))
         step(() => disk.files.delete(file));
     },
-    freeBytes: async () => disk.capacity - usedBytes(disk),
+    freeBytes: async () => disk.capacity - (disk.capacity === Infinity ? 0 : usedBytes(disk)),
     addressOf: () => null,
   };
 

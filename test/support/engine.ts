@@ -11,6 +11,7 @@ import express from 'express';
 import { readFile } from 'node:fs/promises';
 
 import { chromiumOptions } from './chromium';
+import type {} from './engine-page';
 
 const fromRoot = (path: string): string => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
