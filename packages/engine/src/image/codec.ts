@@ -1,5 +1,5 @@
 import type { Bytes, EncodedImage } from '../model/bytes';
-import type { Size } from '../model/plane';
+import type { Box, Size } from '../model/plane';
 import type { ColourRaster } from './raster';
 
 export type Surface = OffscreenCanvasRenderingContext2D;
@@ -23,13 +23,22 @@ export function createSurface({ width, height }: Size): Surface {
   return surface;
 }
 
-/** Draws a picture on white at the given size. */
-export function paint(picture: CanvasImageSource, size: Size): Surface {
+export function blankSurface(size: Size): Surface {
   const surface = createSurface(size);
   surface.fillStyle = 'white';
   surface.fillRect(0, 0, size.width, size.height);
+  return surface;
+}
+
+/** Draws a picture on white at the given size, or only a part of that drawing. */
+export function paint(
+  picture: CanvasImageSource,
+  { width, height }: Size,
+  part: Box = { x: 0, y: 0, w: width, h: height },
+): Surface {
+  const surface = blankSurface({ width: part.w, height: part.h });
   surface.imageSmoothingQuality = 'medium';
-  surface.drawImage(picture, 0, 0, size.width, size.height);
+  surface.drawImage(picture, -part.x, -part.y, width, height);
   return surface;
 }
 
@@ -44,7 +53,7 @@ export function toSurface(raster: ColourRaster): Surface {
 }
 
 export async function encodeSurface(
-  { canvas }: Surface,
+  { canvas }: Pick<Surface, 'canvas'>,
   extension: EncodedImage['extension'],
   quality?: number,
 ): Promise<EncodedImage> {

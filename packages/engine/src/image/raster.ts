@@ -24,6 +24,11 @@ export function createColour({ width, height }: Size): ColourRaster {
   return { width, height, data: new Uint8ClampedArray(width * height * 4) };
 }
 
+/** All white. */
+export function createBits({ width, height }: Size): BitRaster {
+  return { width, height, bits: new Uint8Array(Math.ceil(width / 8) * height).fill(255) };
+}
+
 /** Each pixel as one number, with red in its lowest byte. */
 export function pixelsOf({ data }: ColourRaster): Int32Array {
   return new Int32Array(data.buffer, data.byteOffset, data.length / 4);
@@ -68,4 +73,13 @@ export function withLongEdge(shape: Size, longEdge: number): Size {
 
 export function longEdgeOf({ width, height }: Size): number {
   return Math.max(width, height);
+}
+
+/** `Math.min` for whole numbers, without the branch that grain makes unpredictable. */
+export function lesser(a: number, b: number): number {
+  return (b + ((a - b) & ((a - b) >> 31))) | 0;
+}
+
+export function greater(a: number, b: number): number {
+  return (a - ((a - b) & ((a - b) >> 31))) | 0;
 }

@@ -1,42 +1,34 @@
-import { encodeSurface, paint, toSurface, withBitmap } from '../image/codec';
+import { encodeSurface, toSurface, withBitmap } from '../image/codec';
 import { longEdgeOf, toColour, unpackBits, withLongEdge } from '../image/raster';
-import { drawMarks } from '../marks/draw';
 import type { Bytes, EncodedImage } from '../model/bytes';
 import type { Mark } from '../model/marks';
-import type { Size } from '../model/plane';
 import { type Look, QUALITIES, type Quality, type Sheet, type Shot } from '../model/sheet';
 import type { Job } from '../worker/job';
+import { correctColour } from './correct';
 import { withLayout } from './layout';
-import { paintPage } from './looks';
+import { FILTERS, paintPage } from './looks';
+import { naturalSize } from './proportions';
 import { renderSheet } from './render';
+import { PAGE_EDGE, screenCopies, type ScreenCopies, smallCopy, thumbnailOf } from './screen';
 
-const PAGE_EDGE = 2000;
-const THUMBNAIL_EDGE = 640;
-const SCREEN_QUALITY = 0.8;
+/** On a smaller page letters run together, and a filter would not show what it really does. */
+const LEAST_FILTERED_EDGE = 900;
 
-function atMost(size: Size, longEdge: number): Size {
-  return withLongEdge(size, Math.min(longEdge, longEdgeOf(size)));
-}
-
-function thumbnailOf(page: ImageBitmap | OffscreenCanvas, marks: Mark[]): Promise<EncodedImage> {
-  const size = atMost(page, THUMBNAIL_EDGE);
-  const thumbnail = paint(page, size);
-  drawMarks(thumbnail, marks, size);
-  return encodeSurface(thumbnail, 'jpg', SCREEN_QUALITY);
-}
-
-/** What screens show, unrotated. Only the thumbnail has the marks. */
+/** Without `longEdge`, the page is as large as its photo allows, up to what a screen needs. */
 function renderPage({
   sheet,
+  longEdge,
 }: {
   sheet: Sheet;
-}): Promise<{ page: EncodedImage; thumbnail: EncodedImage }> {
-  return withLayout(sheet, async (layout) => {
-    const page = paintPage(layout, sheet.look, atMost(layout.size, PAGE_EDGE));
-    return {
-      page: await encodeSurface(page, sheet.look === 'bw' ? 'png' : 'jpg', SCREEN_QUALITY),
-      thumbnail: await thumbnailOf(page.canvas, sheet.marks),
-    };
+  longEdge?: number;
+}): Promise<ScreenCopies> {
+  const { look, marks } = sheet;
+  return withLayout(sheet, (layout) => {
+    // With no greys to soften them, letters need twice the pixels.
+    const detail = longEdgeOf(layout.size) * (look === 'bw' ? 2 : 1);
+    const limit = longEdge ?? Math.min(Math.round(detail), PAGE_EDGE);
+    const { canvas } = paintPage(layout, look, withLongEdge(layout.size, limit));
+    return screenCopies(canvas, { marks, limit, extension: look === 'bw' ? 'png' : 'jpg' });
   });
 }
 
@@ -45,46 +37,38 @@ function renderThumbnail({ page, marks }: { page: Bytes; marks: Mark[] }): Promi
 }
 
 /** One unrotated picture for each look. */
-function previewPage({
-  shot,
-  looks,
-  longEdge,
-}: {
+function previewPage(input: {
   shot: Shot;
   looks: Look[];
   longEdge: number;
 }): Promise<EncodedImage[]> {
-  return withLayout({ front: shot, back: null, physicalSize: null }, (layout) => {
-    const size = withLongEdge(layout.size, longEdge);
-    return Promise.all(
-      looks.map((look) => encodeSurface(paintPage(layout, look, size), 'jpg', SCREEN_QUALITY)),
+  const {
+    shot: { image, corners },
+    looks,
+    longEdge,
+  } = input;
+  return withBitmap(image, (bitmap) => {
+    const size = withLongEdge(
+      naturalSize(bitmap, corners),
+      Math.max(longEdge, LEAST_FILTERED_EDGE),
     );
+    const { data } = correctColour({ bitmap, corners }, size);
+    const pages = looks.map((look) => FILTERS[look]({ ...size, data: data.slice() }));
+    return Promise.all(pages.map((page) => smallCopy(toSurface(page).canvas, { limit: longEdge })));
   });
 }
 
-function shrinkImage({
-  image,
-  longEdge,
-}: {
-  image: Bytes;
-  longEdge: number;
-}): Promise<EncodedImage> {
-  return withBitmap(image, (bitmap) =>
-    encodeSurface(paint(bitmap, atMost(bitmap, longEdge)), 'jpg', SCREEN_QUALITY),
-  );
+function shrinkImage(input: { image: Bytes; longEdge: number }): Promise<EncodedImage> {
+  return withBitmap(input.image, (bitmap) => smallCopy(bitmap, { limit: input.longEdge }));
 }
 
-async function exportJpeg({
-  sheet,
-  quality,
-  footer,
-}: {
+async function exportJpeg(input: {
   sheet: Sheet;
   quality: Quality;
   footer: string | null;
 }): Promise<EncodedImage> {
-  const { longEdge, jpegQuality } = QUALITIES[quality];
-  const page = await renderSheet(sheet, { longEdge, footer });
+  const { longEdge, jpegQuality } = QUALITIES[input.quality];
+  const page = await renderSheet(input.sheet, { longEdge, footer: input.footer });
   const surface = 'bits' in page ? toSurface(toColour(unpackBits(page))) : page;
   return encodeSurface(surface, 'jpg', jpegQuality);
 }

@@ -1,9 +1,10 @@
 import { boundingBox, boxCorners, mapQuad, turnPoint, turnSize } from '../geometry/quad';
 import { withBitmap } from '../image/codec';
 import { longEdgeOf } from '../image/raster';
+import { PAPERS } from '../model/pdf';
 import type { Box, Quad, Rotation, Size } from '../model/plane';
 import type { Sheet } from '../model/sheet';
-import { naturalSize } from './proportions';
+import { CARD, naturalSize } from './proportions';
 
 /** A decoded original, and where the paper lies in it. */
 export interface Photo {
@@ -18,9 +19,7 @@ export interface Layout {
   photos: (Photo & { box: Box })[];
 }
 
-/** Millimetres, by ISO/IEC 7810 and ISO 216. */
-const CARD: Size = { width: 85.6, height: 54 };
-const A4: Size = { width: 210, height: 297 };
+/** In millimetres. */
 const GAP_BETWEEN_SIDES = 16;
 
 function layPage(photo: Photo): Layout {
@@ -54,7 +53,7 @@ export function withLayout<Result>(
     const photo = { bitmap, corners: front.corners };
     if (!back) return use(layPage(photo));
     return withBitmap(back.image, (reverse) =>
-      use(layCard([photo, { bitmap: reverse, corners: back.corners }], physicalSize ?? A4)),
+      use(layCard([photo, { bitmap: reverse, corners: back.corners }], physicalSize ?? PAPERS.a4)),
     );
   });
 }

@@ -1,8 +1,10 @@
-import { createSurface, readPixels, type Surface, toSurface } from '../image/codec';
+import { blankSurface, readPixels, type Surface, toSurface } from '../image/codec';
 import {
   type BitRaster,
   type ColourRaster,
+  createBits,
   type GreyRaster,
+  longEdgeOf,
   toColour,
   toGrey,
   unpackBits,
@@ -10,29 +12,38 @@ import {
 import type { Size } from '../model/plane';
 import type { Look } from '../model/sheet';
 import { binarise } from './binarise';
-import { correctColour, correctGrey } from './correct';
-import type { Layout, Photo } from './layout';
-import { evenLighting } from './lighting';
-import { blankBits, stampBits } from './stamp';
+import { correctColour, correctGrey, cropOnly } from './correct';
+import type { Layout } from './layout';
+import { evenColours } from './lighting';
+import { CARD } from './proportions';
+import { stampBits } from './stamp';
 
-const FILTERS: Record<Look, (photo: Photo, size: Size) => ColourRaster> = {
-  untouched: correctColour,
-  color: correctColour,
-  enhanced: correctColour,
-  grayscale: (photo, size) => toColour(evenLighting(correctGrey(photo, size))),
-  bw: (photo, size) => toColour(unpackBits(binarise(correctGrey(photo, size)))),
+/** Each may change the page that it is given. */
+export const FILTERS: Record<Look, (page: ColourRaster) => ColourRaster> = {
+  untouched: (page) => page,
+  color: (page) => evenColours(page, { white: 0.99, black: 0.1, gamma: 1.15 }),
+  enhanced: (page) => evenColours(page, { white: 0.95, black: 0.25, gamma: 1.45 }),
+  grayscale: (page) => toColour(toGrey(evenColours(page, { white: 0.96, black: 0.2, gamma: 1.3 }))),
+  bw: (page) => toColour(unpackBits(binarise(toGrey(page)))),
 };
+
+/** Outside a card's rounded corners there is only desk. */
+const CARD_CORNER = 3.5 / CARD.width;
 
 /** The corrected and filtered page. */
 export function paintPage({ photos }: Layout, look: Look, size: Size): Surface {
-  if (photos.length === 1) return toSurface(FILTERS[look](photos[0], size));
-  const page = createSurface(size);
-  page.fillStyle = 'white';
-  page.fillRect(0, 0, size.width, size.height);
+  const correct = look === 'untouched' ? cropOnly : correctColour;
+  if (photos.length === 1) return toSurface(FILTERS[look](correct(photos[0], size)));
+  const page = blankSurface(size);
   for (const { box, ...photo } of photos) {
     const side = { width: Math.ceil(box.w * size.width), height: Math.ceil(box.h * size.height) };
-    const { canvas } = toSurface(FILTERS[look](photo, side));
-    page.drawImage(canvas, Math.round(box.x * size.width), Math.round(box.y * size.height));
+    const card = new Path2D();
+    card.roundRect(0, 0, side.width, side.height, CARD_CORNER * longEdgeOf(side));
+    page.save();
+    page.translate(Math.round(box.x * size.width), Math.round(box.y * size.height));
+    page.clip(card);
+    page.drawImage(toSurface(FILTERS[look](correct(photo, side))).canvas, 0, 0);
+    page.restore();
   }
   return page;
 }
@@ -44,8 +55,8 @@ export function greyPage(layout: Layout, size: Size): GreyRaster {
 }
 
 export function blackAndWhitePage(layout: Layout, size: Size): BitRaster {
-  if (layout.photos.length === 1) return binarise(correctGrey(layout.photos[0], size));
-  const page = blankBits(size);
+  if (layout.photos.length === 1) return binarise(greyPage(layout, size));
+  const page = createBits(size);
   stampBits(page, readPixels(paintPage(layout, 'bw', size)), 0);
   return page;
 }

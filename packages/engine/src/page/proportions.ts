@@ -1,18 +1,78 @@
-import { squareToQuad } from '../geometry/homography';
+import { type Homography, squareToQuad } from '../geometry/homography';
 import { distance, mapQuad, scaleQuad } from '../geometry/quad';
+import { PAPERS } from '../model/pdf';
 import type { Quad, Size } from '../model/plane';
 
-/** A phone's main camera, in diagonals of its picture: 27 mm on film. */
-const FOCAL_LENGTH = 0.63;
+/** An ID card in millimetres, by ISO/IEC 7810. */
+export const CARD: Size = { width: 85.6, height: 54 };
+
+const STANDARD_RATIOS = [PAPERS.a4, PAPERS.letter, CARD].flatMap(({ width, height }) => [
+  width / height,
+  height / width,
+]);
+/** An outline is no more exact than this, so a page this close to a standard shape has it. */
+const SNAP = 0.018;
+
+/** A phone's main camera, in long edges of its picture: 26 mm on film. */
+const USUAL_FOCAL_LENGTH = 0.76;
+/** How far lenses stray from that, as a logarithm. */
+const LENS_SPREAD = 0.2;
+/** How far corners stray from the truth, in long edges of the picture. */
+const CORNER_SPREAD = 0.001;
+
+/** The cosine of the angle between the page's sides, and their ratio, if the lens was this one. */
+function shapeSeen(
+  [a, b, , d, e, , g, h]: Homography,
+  focal: number,
+): { skew: number; ratio: number } {
+  const [across, down] = [Math.hypot(a, d, g * focal), Math.hypot(b, e, h * focal)];
+  return { skew: (a * b + d * e + g * h * focal ** 2) / (across * down), ratio: across / down };
+}
+
+/** How much skew the corners' inexactness alone explains. On a narrow receipt it is a lot. */
+function skewSpread(outline: Quad): number {
+  const skewOf = (quad: Quad): number => shapeSeen(squareToQuad(quad), USUAL_FOCAL_LENGTH).skew;
+  const changes = outline.flatMap(({ x, y }, moved) =>
+    [
+      { x: x + CORNER_SPREAD, y },
+      { x, y: y + CORNER_SPREAD },
+    ].map(
+      (nudged) =>
+        skewOf(mapQuad(outline, (corner, i) => (i === moved ? nudged : corner))) - skewOf(outline),
+    ),
+  );
+  return Math.hypot(...changes);
+}
+
+/**
+ * Width over height of the rectangle that looks like this outline, measured from the picture's
+ * centre. The lens is the one that best squares its corners. A tilt about one axis squares them
+ * under any lens, and then the usual one wins.
+ */
+function trueRatio(outline: Quad): number {
+  const view = squareToQuad(outline);
+  const spread = skewSpread(outline);
+  let best = { cost: Infinity, ratio: 1 };
+  for (let zoom = -0.8; zoom < 1.8; zoom += 0.01) {
+    const { skew, ratio } = shapeSeen(view, USUAL_FOCAL_LENGTH * Math.exp(zoom));
+    const cost = (skew / spread) ** 2 + (zoom / LENS_SPREAD) ** 2;
+    if (cost < best.cost) best = { cost, ratio };
+  }
+  // With no perspective at all it is a scan or a plain crop, whose shape is exact already.
+  if (Math.hypot(view[6], view[7]) < 1e-9) return best.ratio;
+  return STANDARD_RATIOS.find((ratio) => Math.abs(best.ratio / ratio - 1) < SNAP) ?? best.ratio;
+}
 
 /** The page's true proportions, at the size that keeps all the detail that the photo has. */
 export function naturalSize(photo: Size, corners: Quad): Size {
   const outline = scaleQuad(corners, photo);
-  const focal = FOCAL_LENGTH * Math.hypot(photo.width, photo.height);
-  const m = squareToQuad(
-    mapQuad(outline, ({ x, y }) => ({ x: x - photo.width / 2, y: y - photo.height / 2 })),
+  const unit = Math.max(photo.width, photo.height);
+  const ratio = trueRatio(
+    mapQuad(outline, ({ x, y }) => ({
+      x: (x - photo.width / 2) / unit,
+      y: (y - photo.height / 2) / unit,
+    })),
   );
-  const ratio = Math.hypot(m[0], m[3], m[6] * focal) / Math.hypot(m[1], m[4], m[7] * focal);
   const [top, right, bottom, left] = outline.map((p, i) => distance(p, outline[(i + 1) % 4]));
   const height = Math.max(left, right, top / ratio, bottom / ratio);
   return { width: height * ratio, height };

@@ -2,6 +2,7 @@ import { turnPoint, turnSize } from '../geometry/quad';
 import { createSurface, readPixels, type Surface } from '../image/codec';
 import { type BitRaster, withLongEdge } from '../image/raster';
 import { drawMarks, needsColour } from '../marks/draw';
+import type { Size } from '../model/plane';
 import type { Sheet } from '../model/sheet';
 import { footerStrip } from './footer';
 import { turnLayout, withLayout } from './layout';
@@ -15,8 +16,11 @@ export interface RenderOptions {
   fax?: boolean;
 }
 
-/** Tell the two apart with `'bits' in page`. */
-export type RenderedPage = BitRaster | Surface;
+/** Packed rows for a black-and-white page, and a canvas for any other. */
+export type RenderedPage = (BitRaster | Pick<Surface, 'canvas'>) & {
+  /** The page's proportions before rounding to pixels, and so the same at every size. */
+  shape: Size;
+};
 
 function drawTurnedMarks(surface: Surface, { marks, rotation }: Sheet, fax: boolean): void {
   const { canvas } = surface;
@@ -27,7 +31,7 @@ function drawTurnedMarks(surface: Surface, { marks, rotation }: Sheet, fax: bool
   surface.resetTransform();
 }
 
-function addMarks(page: RenderedPage, sheet: Sheet, fax: boolean): void {
+function addMarks(page: BitRaster | Surface, sheet: Sheet, fax: boolean): void {
   if ('bits' in page) {
     const overlay = createSurface(page);
     drawTurnedMarks(overlay, sheet, fax);
@@ -37,7 +41,7 @@ function addMarks(page: RenderedPage, sheet: Sheet, fax: boolean): void {
   }
 }
 
-function addFooter(page: RenderedPage, text: string): void {
+function addFooter(page: BitRaster | Surface, text: string): void {
   const size = 'bits' in page ? page : page.canvas;
   const strip = footerStrip(text, size);
   const top = size.height - strip.canvas.height;
@@ -46,17 +50,17 @@ function addFooter(page: RenderedPage, text: string): void {
 }
 
 /** Draws a finished page from its original: corrected, filtered, turned and marked. */
-export async function renderSheet(
+export function renderSheet(
   sheet: Sheet,
   { longEdge, footer, fax = false }: RenderOptions,
 ): Promise<RenderedPage> {
-  const page = await withLayout(sheet, (unturned) => {
+  return withLayout(sheet, (unturned) => {
     const layout = turnLayout(unturned, sheet.rotation);
     const size = withLongEdge(layout.size, longEdge);
     const oneBit = fax || (sheet.look === 'bw' && !needsColour(sheet.marks));
-    return oneBit ? blackAndWhitePage(layout, size) : paintPage(layout, sheet.look, size);
+    const page = oneBit ? blackAndWhitePage(layout, size) : paintPage(layout, sheet.look, size);
+    if (sheet.marks.length > 0) addMarks(page, sheet, fax);
+    if (footer) addFooter(page, footer);
+    return { ...('bits' in page ? page : { canvas: page.canvas }), shape: layout.size };
   });
-  if (sheet.marks.length > 0) addMarks(page, sheet, fax);
-  if (footer) addFooter(page, footer);
-  return page;
 }

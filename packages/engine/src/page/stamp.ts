@@ -1,9 +1,4 @@
 import { type BitRaster, type ColourRaster, luminance, pixelsOf } from '../image/raster';
-import type { Size } from '../model/plane';
-
-export function blankBits({ width, height }: Size): BitRaster {
-  return { width, height, bits: new Uint8Array(Math.ceil(width / 8) * height) };
-}
 
 /** Burns an overlay of the page's width into it from row `top`, wherever it is mostly opaque. */
 export function stampBits(
