@@ -20,9 +20,9 @@ function run(program, ...parameters) {
   return stdout;
 }
 
-async function save(order) {
+async function save(order, content = pages) {
   const path = join(folder, 'out.pdf');
-  await writeFile(path, await makePdf(session.engine, pages, order));
+  await writeFile(path, await makePdf(session.engine, content, order));
   return path;
 }
 
@@ -47,6 +47,17 @@ test('qpdf finds no fault, and poppler draws both kinds of page and reads 21 lan
     expect(shareOf(pixels, isDark, { x: 0.2, y: 0.902, w: 0.6, h: 0.005 })).toBe(1);
     expect(shareOf(pixels, isDark, { x: 0, y: 0, w: 1, h: 0.89 })).toBe(0);
   }
+});
+
+test.each([0.03, -0.03])('poppler reads two columns of slope %d in order', async (slope) => {
+  const [left, right] = [SENTENCES.slice(0, 6), SENTENCES.slice(6, 12)];
+  const words = [...setWords(left, { slope }), ...setWords(right, { left: 0.55, slope })];
+  const path = await save({}, [{ ...pages[0], words }]);
+  expect(
+    String(run('pdftotext', path, '-'))
+      .trim()
+      .split(/\n+/),
+  ).toEqual([...left, ...right]);
 });
 
 test.each(['abcd1', 'crème brûlée', 'пароль'])('qpdf needs the password %s', async (password) => {

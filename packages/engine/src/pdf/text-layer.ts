@@ -30,8 +30,8 @@ function splitIntoLines(words: Word[]): Word[][] {
 }
 
 /**
- * Readers take a jump in size or baseline for a new line. So a line has one size, and its baseline
- * moves only as far as it must to cover each word, which also follows a skewed or curved line.
+ * Readers take a jump in size or baseline for a new line. So a line is one level band over all its
+ * words. Only when skew would make that twice their height does it step along with them.
  */
 function drawLine(line: Word[], rotation: Rotation, layout: PageLayout): PDFOperator[] {
   const { turn } = line[0];
@@ -40,9 +40,10 @@ function drawLine(line: Word[], rotation: Rotation, layout: PageLayout): PDFOper
   const boxes = line.map(({ box }) =>
     boundingBox(boxCorners(box).map((at) => turnPoint(at, turn))),
   );
-  const height = boxes.reduce((tallest, { h }) => Math.max(tallest, h), 0);
+  const band = boundingBox(boxes.flatMap(boxCorners));
+  const height = Math.min(band.h, 2 * Math.max(...boxes.map(({ h }) => h)));
   const size = tidy(distance(place(0, 0), place(0, height)));
-  let top = boxes[0].y;
+  let top = band.y;
 
   const drawn = line.flatMap(({ text, after }, i) => {
     const { x, y, w, h } = boxes[i];
