@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import type { Tone } from '../../lib/theme/tokens';
+import { ChipGroup } from '../ui/ChipGroup';
+import { OptionLine } from './OptionLine';
+
+type Props<Value extends string> = {
+  label: string;
+  names: Record<Value, string>;
+  value: Value;
+  tone: Tone;
+  onChange: (value: Value) => void;
+};
+
+export function ChoiceLine<Value extends string>({ names, ...group }: Props<Value>): ReactNode {
+  const options = (Object.keys(names) as Value[]).map((value) => ({ value, label: names[value] }));
+  return (
+    <OptionLine label={group.label}>
+      <ChipGroup hideLabel options={options} {...group} />
+    </OptionLine>
+  );
+}

@@ -1,0 +1,96 @@
+import { isCancellation } from '@flatleaf/engine/model/failure';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+
+import { useServices } from '../context/ServicesContext';
+import { PlainError } from '../lib/features/errors';
+import { writeExport, type ExportOrder } from '../lib/features/export/exportFiles';
+import { strings } from '../lib/i18n';
+import type { Outlet } from '../lib/platform/outlets/types';
+import type { ExportForm } from './useExportForm';
+import { useHandOver } from './useHandOver';
+import { usePhotoAccess } from './usePhotoAccess';
+import { usePremium } from './usePremium';
+import { useProtection } from './useProtection';
+
+export interface ExportRun {
+  start: (outlet: Outlet) => void;
+  cancel: () => void;
+  /** The pages written so far; `waiting` while some are pending; null before and after. */
+  progress: number | 'waiting' | null;
+  error: Error | null;
+}
+
+export function useExportRun(form: ExportForm, onDone: () => void): ExportRun {
+  const services = useServices();
+  const { allows } = usePremium();
+  const { unlock, confirmUnprotected } = useProtection();
+  const photos = usePhotoAccess();
+  const handOver = useHandOver();
+  const [progress, setProgress] = useState<ExportRun['progress']>(null);
+  const running = useRef<AbortController>(null);
+  useEffect(() => () => running.current?.abort(), []);
+
+  /** Asks whatever must be asked first. Null when the user backs out. */
+  async function takeOrder(outlet: Outlet): Promise<ExportOrder | null> {
+    const { format, quality, paper } = form.choices;
+    const way = { share: format, save: photos ? 'photos' : format, print: 'print' } as const;
+    const chosen = way[outlet];
+    if (form.locked && chosen !== 'pdf' && !(await confirmUnprotected(chosen))) return null;
+    if (chosen === 'photos' && !(await photos?.request()))
+      throw new PlainError(strings.export.photosRefused);
+
+    const needPassword = chosen === 'pdf';
+    const excerpts: ExportOrder['excerpts'] = [];
+    for (const excerpt of form.excerpts) {
+      const access = await unlock(excerpt.scan.id, { needPassword });
+      if (!access) return null;
+      excerpts.push({
+        ...excerpt,
+        door: access.door,
+        password: needPassword ? access.password : null,
+      });
+    }
+    return {
+      product: chosen === 'photos' ? 'jpeg' : chosen,
+      excerpts,
+      quality,
+      paper,
+      footer: allows('noFooter') ? null : strings.export.footerMark,
+      estimatedBytes: form.estimatedBytes ?? 0,
+    };
+  }
+
+  async function run(outlet: Outlet): Promise<void> {
+    const { signal } = (running.current = new AbortController());
+    // A locked document's pending pages are processed only while it is being visited.
+    const visits = form.excerpts.map(({ scan }) => services.keeper.visit(scan.id));
+    const leave = (): void => visits.splice(0).forEach((end) => end());
+    try {
+      const order = await takeOrder(outlet);
+      if (!order) return;
+      setProgress('waiting');
+      const watch = { signal, onPagesDone: setProgress };
+      const gone = await handOver(outlet, (add) =>
+        writeExport(services, order, add, watch).finally(leave),
+      );
+      if (gone) onDone();
+    } catch (error) {
+      if (!isCancellation(error)) throw error;
+    } finally {
+      leave();
+      running.current = null;
+      setProgress(null);
+    }
+  }
+
+  const { mutate, error } = useMutation({ mutationFn: run });
+  return {
+    start(outlet) {
+      if (!running.current) mutate(outlet);
+    },
+    cancel: () => running.current?.abort(),
+    progress,
+    error,
+  };
+}
