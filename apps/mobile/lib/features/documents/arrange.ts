@@ -18,11 +18,12 @@ export interface PageRemoval {
   finish: () => Promise<void>;
 }
 
-export function movePage(door: Door, pageId: string, toIndex: number): Promise<void> {
+/** The pages keep their order, and the first of them ends up at `toIndex`. */
+export function movePages(door: Door, pageIds: string[], toIndex: number): Promise<void> {
   return door.edit((draft) => {
-    const page = findPage(draft, pageId);
-    draft.pages = draft.pages.filter((other) => other !== page);
-    draft.pages.splice(toIndex, 0, page);
+    const moved = draft.pages.filter(({ id }) => pageIds.includes(id));
+    draft.pages = draft.pages.filter(({ id }) => !pageIds.includes(id));
+    draft.pages.splice(toIndex, 0, ...moved);
   });
 }
 
