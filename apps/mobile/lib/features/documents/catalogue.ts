@@ -61,6 +61,10 @@ export class Catalogue {
       }
       if ((index + 1) % CHECKED_AT_ONCE === 0) await new Promise((go) => setTimeout(go, PAUSE_MS));
     }
+    // Last, because this waits for a document that another tab is still making.
+    for (const id of await this.shelf.ids()) {
+      if (!this.summaries.has(id) && !this.unreadable.has(id)) await this.shelf.tidy(id);
+    }
   }
 
   private load(): Promise<void> {
@@ -82,10 +86,6 @@ export class Catalogue {
       if (unknown.delete(summary.id)) this.summaries.set(summary.id, summary);
     }
     await this.reread([...unknown]);
-    for (const id of unknown) {
-      // Not awaited: another tab may be in the middle of making it.
-      if (!this.summaries.has(id) && !this.unreadable.has(id)) this.shelf.tidy(id).catch(logFault);
-    }
   }
 
   private async reread(ids: string[]): Promise<void> {
