@@ -4,6 +4,18 @@ const { imageBytes, imagePixels, pdfBytes, pdfPages } = IMPORT_LIMITS;
 
 export const intake = {
   importPdf: 'Import PDF',
+  subtitle: 'Ready to sign, highlight and send',
+  waiting: 'Waiting',
+  opening: 'Opening',
+  pageOf: (done: number, count: number): string => `Page ${done} of ${count}`,
+  imported: 'Imported',
+  notImported: 'Not imported',
+  allImported: (count: number): string => (count === 1 ? 'PDF imported' : `${count} PDFs imported`),
+  passwordTitle: 'This PDF has a password',
+  passwordMessage: (name: string): string =>
+    `Enter it to import “${name}”. The imported pages will not ask for it.`,
+  password: 'Password',
+  open: 'Open',
   failures: {
     'file-empty': 'This file is empty. Download or save it again.',
     'not-an-image': 'This file is not a JPEG, PNG, HEIC, WebP, AVIF or GIF image.',

@@ -1,3 +1,4 @@
+import type { ScreenCopies } from '../page/screen';
 import type { Bytes, EncodedImage } from './bytes';
 import type { Size } from './plane';
 import type { Word } from './words';
@@ -24,6 +25,7 @@ export interface RangedFile {
 /** A page of an imported PDF, upright. */
 export interface ImportedPage {
   image: EncodedImage;
+  rendering: ScreenCopies;
   /** In millimetres. */
   physicalSize: Size;
   words: Word[];
