@@ -9,13 +9,12 @@ export const backup = {
   heroMessage: 'This device holds the only copy of your scans. Keep a backup somewhere else.',
   contents: 'What a backup holds',
   documents: 'Documents',
-  documentsDetail: 'With their marks and text',
-  signatures: 'Signatures',
-  settings: 'Settings',
-  last: 'Last backup',
-  never: 'Never',
-  privacy:
-    'Locked documents stay encrypted and open with their password. Anyone who has the file can see the rest.',
+  documentsDetail: 'With their marks and text. Anyone with the file can see them.',
+  locked: 'Locked documents',
+  lockedDetail: 'Still encrypted. Their password opens them on any device.',
+  others: 'Signatures and settings',
+  last: (date: string): string => `Last created ${date}`,
+  never: 'No backup yet',
   create: 'Create backup',
   restore: 'Restore from a backup',
   restoreNote: 'Restoring adds what is missing here. It never replaces a document.',
@@ -25,7 +24,8 @@ export const backup = {
   fileName: (date: string): string => `Flatleaf backup ${date}.zip`,
   saved: (count: number): string => `Backup of ${documents(count)} created.`,
   leftOut: (count: number): string => `Left out: ${documents(count)} that cannot be read.`,
-  restored: (count: number): string => `${documents(count)} restored.`,
+  restored: (count: number): string =>
+    count === 0 ? 'No documents were missing.' : `${documents(count)} restored.`,
   alreadyHere: (count: number): string =>
     `${documents(count)} ${count === 1 ? 'was' : 'were'} already here.`,
   blocked: (count: number): string =>

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { folderOf, storedName } from '../documents/shelf';
 import { idSchema, type DocumentRecord } from '../documents/types';
+import { SIGNATURES, signatureSchema, type Signature } from '../markup/signatures';
 import { choicesSchema } from '../preferences/preferences';
 
 // Backup format 1, described in docs/import-and-backup.md.
@@ -14,6 +15,7 @@ export const manifestSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   createdAt: z.iso.datetime(),
   documents: z.array(idSchema),
+  signatures: z.array(signatureSchema),
   settings: choicesSchema,
 });
 export type Manifest = z.infer<typeof manifestSchema>;
@@ -25,6 +27,10 @@ export interface Tracking {
 
 export function recordEntryOf(id: string): string {
   return `${folderOf(id)}/record.json`;
+}
+
+export function signatureEntryOf({ id }: Signature): string {
+  return `${SIGNATURES}/${id}.png`;
 }
 
 /** A document's files, whose paths are the same on the device and in an archive. */

@@ -12,6 +12,7 @@ import {
   MANIFEST,
   manifestSchema,
   recordEntryOf,
+  signatureEntryOf,
   type Manifest,
 } from './format';
 
@@ -91,6 +92,7 @@ export async function inspectBackup(
     if (Number.isNaN(bytes)) break;
     documents.push({ record, bytes });
   }
-  if (documents.length < idsByEntry.size) throw new EngineError('backup-damaged');
+  const signed = manifest.signatures.every((signature) => sizes.has(signatureEntryOf(signature)));
+  if (documents.length < idsByEntry.size || !signed) throw new EngineError('backup-damaged');
   return { manifest, documents, read: archive.read };
 }

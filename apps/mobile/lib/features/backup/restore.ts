@@ -3,8 +3,9 @@ import type { RangedFile } from '@flatleaf/engine/model/intake';
 
 import { StorageFullError } from '../../platform/files/types';
 import { restoreFromTrash } from '../documents/trash';
+import { addSignature } from '../markup/signatures';
 import type { Services } from '../services';
-import { fileEntriesOf, type Tracking } from './format';
+import { fileEntriesOf, signatureEntryOf, type Tracking } from './format';
 import { inspectBackup } from './inspect';
 
 export interface RestoreReport {
@@ -23,10 +24,12 @@ const CHECKING = 0.3;
  * checked records, never from the archive's own.
  */
 export function restoreBackup(
-  { engine, library, files, preferences }: Services,
+  services: Services,
   file: RangedFile,
   { signal, onProgress }: Tracking = {},
 ): Promise<RestoreReport> {
+  const { engine, library, files, preferences } = services;
+
   async function restore(archive: OpenArchive): Promise<RestoreReport> {
     const { manifest, documents, read } = await inspectBackup(archive, (part) =>
       onProgress?.(part * CHECKING),
@@ -56,6 +59,9 @@ export function restoreBackup(
     // Left in the trash, these would be purged while the user believes them restored.
     const trashed = here.filter(({ deletedAt }) => deletedAt !== null);
     for (const { id } of trashed) await restoreFromTrash(library, id);
+    for (const signature of manifest.signatures) {
+      await addSignature(services, signature, await read(signatureEntryOf(signature)));
+    }
     await preferences.update((now) => ({ ...now, ...manifest.settings }));
 
     return {

@@ -3,6 +3,7 @@ import type { Bytes } from '@flatleaf/engine/model/bytes';
 
 import type { Library } from '../documents/library';
 import { folderOf } from '../documents/shelf';
+import { listSignatures, readSignaturePng } from '../markup/signatures';
 import { choicesSchema } from '../preferences/preferences';
 import type { Services } from '../services';
 import { encodeJson } from '../storage/json';
@@ -12,6 +13,7 @@ import {
   fileEntriesOf,
   MANIFEST,
   recordEntryOf,
+  signatureEntryOf,
   type Manifest,
   type Tracking,
 } from './format';
@@ -45,10 +47,11 @@ async function addDocument({ shelf, files }: Library, id: string, add: AddEntry)
 
 /** Streams an archive of everything but the trash into `write`. */
 export async function writeBackup(
-  { engine, library, preferences }: Services,
+  services: Services,
   write: (bytes: Bytes) => Promise<void>,
   { signal, onProgress }: Tracking = {},
 ): Promise<BackupReport> {
+  const { engine, library, preferences } = services;
   const { documents, unreadable } = await library.list();
   const wanted = documents.filter(({ deletedAt }) => deletedAt === null);
   const entryCount = wanted.reduce((total, { fileCount }) => total + fileCount + 1, 1);
@@ -56,6 +59,7 @@ export async function writeBackup(
     format: BACKUP_FORMAT,
     createdAt: new Date().toISOString(),
     documents: [],
+    signatures: await listSignatures(services),
     settings: choicesSchema.parse(await preferences.read()),
   };
   let damaged = unreadable.length;
@@ -70,6 +74,9 @@ export async function writeBackup(
       const outcome = await addDocument(library, id, add);
       if (outcome === 'saved') manifest.documents.push(id);
       if (outcome === 'damaged') damaged++;
+    }
+    for (const signature of manifest.signatures) {
+      await add(signatureEntryOf(signature), await readSignaturePng(services, signature));
     }
     await add(MANIFEST, encodeJson(manifest));
   }
