@@ -1,6 +1,6 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
-import { AccessibilityInfo, BackHandler, TextInput, type View } from 'react-native';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { AccessibilityInfo, TextInput, type View } from 'react-native';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 
 /** Moves focus to the panel that takes the returned ref, and closes it on Android's Back. */
 export function useModal(onClose: () => void): RefObject<View | null> {
@@ -10,20 +10,6 @@ export function useModal(onClose: () => void): RefObject<View | null> {
     coveredInput?.blur();
     if (panel.current) AccessibilityInfo.sendAccessibilityEvent(panel.current, 'focus');
   }, [coveredInput]);
-
-  // The newest listener is asked first, so subscribing again would jump ahead of a dialog above.
-  const close = useRef(onClose);
-  useLayoutEffect(() => {
-    close.current = onClose;
-  });
-  useFocusEffect(
-    useCallback(() => {
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        close.current();
-        return true;
-      });
-      return () => listener.remove();
-    }, []),
-  );
+  useAndroidBack(onClose);
   return panel;
 }

@@ -1,1 +1,42 @@
-export const documentView = {};
+import { common } from './common';
+
+export const documentView = {
+  page: (number: number): string => `Page ${number}`,
+  position: (number: number, count: number): string => `Page ${number} of ${count}`,
+  processing: 'Processing',
+  failed: 'Failed',
+  failedNotice: 'This page could not be processed. Retry, or crop it yourself with Edit page.',
+  inTrash: 'This document is in the Trash.',
+  tools: {
+    label: 'Tools',
+    add: 'Add pages',
+    reorder: 'Reorder',
+    edit: 'Edit page',
+    sign: 'Sign',
+    highlight: 'Highlight',
+    text: 'Recognise text',
+    protect: 'Protect',
+    share: 'Share',
+    print: 'Print',
+    fax: 'Fax',
+  },
+  fromCamera: 'Scan with the camera',
+  fromPhotos: 'Import photos',
+  deletePage: (number: number): string => `Delete page ${number}`,
+  deleteDocument: 'Delete document',
+  deleteDocumentDetail: 'It can be restored from the Trash.',
+  pagesDeleted: (count: number): string => `Deleted ${common.pages(count)}`,
+  reorder: {
+    hint: 'Hold and drag a page to move it. Tap to select.',
+    rotate: 'Rotate',
+    move: 'Move',
+    moveTitle: (count: number): string => `Move ${common.pages(count)}`,
+    position: (last: number): string => `New position, 1 to ${last}`,
+    badPosition: (last: number): string => `Enter a number from 1 to ${last}.`,
+    split: 'Split',
+    splitTitle: (count: number): string => `Split off ${common.pages(count)}`,
+    splitMessage: 'The selection leaves this document and becomes a new one.',
+    splitName: (title: string): string => `${title} (2)`,
+    splitDone: (title: string): string => `${title} is in the Library`,
+  },
+};

@@ -1,1 +1,17 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  version: (number: string): string => `Version ${number}`,
+  promise: 'No account. Your scans stay on this device.',
+  scanning: 'Scanning',
+  colour: 'Colour mode',
+  colours: { color: 'Colour', grayscale: 'Grayscale', bw: 'Black and white' },
+  autoShutter: 'Auto shutter',
+  autoShutterDetail: 'Takes the picture once the page holds still',
+  exporting: 'Export',
+  format: 'Default format',
+  quality: 'Default quality',
+  yours: 'Your data',
+  app: 'App',
+  appearance: 'Appearance',
+  appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+};

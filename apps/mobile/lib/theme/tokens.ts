@@ -46,6 +46,8 @@ export interface Palette {
   text: string;
   secondary: string;
   quiet: string;
+  /** What paper lies on. */
+  desk: string;
   selected: string;
   selectedText: string;
   tones: Record<Tone, ToneColours>;
@@ -72,6 +74,7 @@ export const palettes: Record<Scheme, Palette> = {
     text: '#0F172A',
     secondary: '#64748B',
     quiet: '#F1F5F9',
+    desk: '#EDF1F7',
     selected: '#EFF6FF',
     selectedText: '#1D4ED8',
     tones: tones('light', tone('#1D4ED8', '#1D4ED8', '#1D4ED8')),
@@ -84,6 +87,7 @@ export const palettes: Record<Scheme, Palette> = {
     text: '#F8FAFC',
     secondary: '#94A3B8',
     quiet: '#1E293B',
+    desk: '#162033',
     selected: '#172554',
     selectedText: '#93C5FD',
     tones: tones('dark', tone('#3B82F6', '#2563EB', '#60A5FA')),

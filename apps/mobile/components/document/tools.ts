@@ -1,0 +1,53 @@
+import type { PremiumFeature } from '../../lib/features/premium/standing';
+import { strings } from '../../lib/i18n';
+import type { IconName, Tone } from '../../lib/theme/tokens';
+
+/** What a tool can ask of the Document view. */
+export interface ToolHost {
+  /** Opens one of the document's screens, at the page in view. */
+  open: (screen: string) => void;
+  addPages: () => Promise<void>;
+  print: () => void;
+  remove: () => Promise<void>;
+}
+
+export interface DocumentTool {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+  feature?: PremiumFeature;
+  needsReadyPage?: boolean;
+  start: (host: ToolHost) => void | Promise<void>;
+}
+
+const words = strings.document.tools;
+
+export const documentTools: DocumentTool[] = [
+  {
+    label: words.add,
+    icon: 'file-plus-outline',
+    tone: 'brand',
+    start: ({ addPages }) => addPages(),
+  },
+  {
+    label: words.reorder,
+    icon: 'view-grid-outline',
+    tone: 'brand',
+    start: ({ open }) => open('reorder'),
+  },
+  { label: words.edit, icon: 'crop-rotate', tone: 'edit', start: ({ open }) => open('edit') },
+  {
+    label: words.protect,
+    icon: 'lock-outline',
+    tone: 'protect',
+    feature: 'password',
+    start: ({ open }) => open('protect'),
+  },
+  { label: words.print, icon: 'printer-outline', tone: 'print', start: ({ print }) => print() },
+  {
+    label: strings.common.delete,
+    icon: 'trash-can-outline',
+    tone: 'danger',
+    start: ({ remove }) => remove(),
+  },
+];

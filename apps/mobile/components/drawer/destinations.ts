@@ -1,0 +1,15 @@
+import { strings } from '../../lib/i18n';
+import type { IconName } from '../../lib/theme/tokens';
+
+export interface Destination {
+  path: string;
+  label: string;
+  icon: IconName;
+}
+
+export const destinations: Destination[] = [
+  { path: '/', label: strings.library.title, icon: 'view-grid-outline' },
+  { path: '/trash', label: strings.library.trash.title, icon: 'trash-can-outline' },
+  { path: '/paywall', label: strings.common.premium, icon: 'crown-outline' },
+  { path: '/settings', label: strings.settings.title, icon: 'cog-outline' },
+];

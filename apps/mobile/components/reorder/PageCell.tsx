@@ -1,0 +1,63 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../context/AppearanceContext';
+import type { Page } from '../../lib/features/documents/types';
+import { strings } from '../../lib/i18n';
+import { radii } from '../../lib/theme/tokens';
+import { PageStatus } from '../document/PageStatus';
+import { PagePicture } from '../page/PagePicture';
+import { layout } from '../ui/layout';
+import { SelectionMark } from '../ui/SelectionMark';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+type Props = {
+  page: Page;
+  number: number;
+  width: number;
+  selected: boolean;
+  onPress: (id: string) => void;
+};
+
+export const PageCell = memo(function PageCell({
+  page,
+  number,
+  width,
+  selected,
+  onPress,
+}: Props): ReactNode {
+  const palette = usePalette();
+  const bounds = { width: width - 20, height: Math.round((width - 20) * 1.35) };
+  const paint = selected
+    ? { backgroundColor: palette.selected, borderColor: palette.tones.brand.accent }
+    : { backgroundColor: palette.quiet, borderColor: palette.quiet };
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={selected}
+      aria-label={strings.document.page(number)}
+      onPress={() => onPress(page.id)}
+      style={[styles.cell, paint]}
+    >
+      <View style={[layout.centre, bounds]}>
+        <PagePicture page={page} bounds={bounds} />
+      </View>
+      <Text variant="detail" weight={600} tone={selected ? 'brand' : 'neutral'}>
+        {number}
+      </Text>
+      <PageStatus status={page.status} />
+      {selected && <SelectionMark selected />}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: {
+    alignItems: 'center',
+    gap: 4,
+    paddingTop: 8,
+    paddingBottom: 4,
+    borderWidth: 2,
+    borderRadius: radii.card,
+  },
+});

@@ -1,0 +1,72 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+import { useOpenDocument } from '../../context/OpenDocumentContext';
+import { usePrompts } from '../../context/PromptsContext';
+import { useServices } from '../../context/ServicesContext';
+import type { Selection } from '../../hooks/useSelection';
+import { movePages } from '../../lib/features/documents/arrange';
+import type { Page } from '../../lib/features/documents/types';
+import { strings } from '../../lib/i18n';
+import { sizes } from '../../lib/theme/tokens';
+import { Text } from '../ui/Text';
+import { PageCell } from './PageCell';
+
+type Props = { width: number; selection: Selection<Page> };
+
+const GAP = 10;
+
+export function PageGrid({ width, selection: { ids, toggle } }: Props): ReactNode {
+  const { library } = useServices();
+  const { id, pages } = useOpenDocument();
+  const { showError } = usePrompts();
+  const scroller = useAnimatedRef<Animated.ScrollView>();
+  // The grid keeps a dropped page where it fell, so after a failed save it has to start afresh.
+  const [failures, setFailures] = useState(0);
+
+  const room = width - 2 * sizes.gutter + GAP;
+  const columns = Math.max(3, Math.floor(room / 140));
+  const cell = room / columns - GAP;
+  const renderItem = useCallback<SortableGridRenderItem<Page>>(
+    ({ item, index }) => (
+      <PageCell
+        page={item}
+        number={index + 1}
+        width={cell}
+        selected={ids.has(item.id)}
+        onPress={toggle}
+      />
+    ),
+    [cell, ids, toggle],
+  );
+
+  return (
+    <Animated.ScrollView ref={scroller} contentContainerStyle={styles.content}>
+      <Text variant="detail" tone="secondary" centred>
+        {strings.document.reorder.hint}
+      </Text>
+      <Sortable.Grid
+        key={failures}
+        data={pages}
+        renderItem={renderItem}
+        columns={columns}
+        rowGap={GAP}
+        columnGap={GAP}
+        scrollableRef={scroller}
+        itemEntering={null}
+        itemExiting={null}
+        hapticsEnabled
+        onDragEnd={({ key, fromIndex, toIndex }) => {
+          if (fromIndex === toIndex) return;
+          movePages(library.open(id), [key], toIndex).catch((error: unknown) => {
+            setFailures(failures + 1);
+            showError(error);
+          });
+        }}
+      />
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: 12, padding: sizes.gutter, paddingTop: 12 } });
