@@ -30,6 +30,7 @@ export interface Option<Value> {
   icon?: IconName;
   tone?: Tone;
   badge?: string;
+  badgeTone?: Tone;
   disabled?: boolean;
 }
 

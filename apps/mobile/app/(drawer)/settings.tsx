@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PremiumRow } from '../../components/premium/PremiumRow';
 import { AppLockRow } from '../../components/protection/AppLockRow';
@@ -6,6 +7,7 @@ import { ChoiceRow } from '../../components/settings/ChoiceRow';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { SettingsGroup } from '../../components/ui/SettingsGroup';
+import { SettingsRow } from '../../components/ui/SettingsRow';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { TopHeader } from '../../components/ui/TopHeader';
 import { usePreferences } from '../../context/PreferencesContext';
@@ -55,6 +57,13 @@ export default function SettingsRoute(): ReactNode {
         </SettingsGroup>
         <SettingsGroup label={words.yours}>
           <AppLockRow />
+          <SettingsRow
+            icon="backup-restore"
+            tone="backup"
+            label={strings.backup.title}
+            detail={strings.backup.rowDetail}
+            onPress={() => router.navigate('/backup')}
+          />
         </SettingsGroup>
         <SettingsGroup label={words.app}>
           <ChoiceRow

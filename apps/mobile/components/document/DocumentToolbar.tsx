@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { useOpenDocument } from '../../context/OpenDocumentContext';
 import { usePrompts } from '../../context/PromptsContext';
 import { usePageActions } from '../../hooks/usePageActions';
+import { usePdfPicker } from '../../hooks/usePdfImport';
 import { usePremium } from '../../hooks/usePremium';
 import { useTask } from '../../hooks/useTask';
 import { strings } from '../../lib/i18n';
 import { ActionBar, type BarAction } from '../ui/ActionBar';
-import { documentTools, type DocumentTool, type ToolHost } from './tools';
+import { deletions, documentTools, pageSources, type DocumentTool, type ToolHost } from './tools';
 
 type Props = { index: number; onPrint: () => void };
 
@@ -18,33 +19,25 @@ export function DocumentToolbar({ index, onPrint }: Props): ReactNode {
   const { choose } = usePrompts();
   const { allows, ensure } = usePremium();
   const { remove } = usePageActions();
+  const importPdf = usePdfPicker();
   const { run } = useTask();
   const page = pages[index];
 
   const host: ToolHost = {
     open: (screen) => router.navigate(`/document/${id}/${screen}?page=${page.id}`),
-    addPages: async () => host.open('add'),
+    async addPages() {
+      const source = await choose({ title: words.tools.add, options: pageSources });
+      if (source === 'camera') host.open('add');
+      if (source === 'pdf') importPdf(id);
+    },
 
     print: onPrint,
     async remove() {
-      const thePage = {
-        value: [page.id],
-        label: words.deletePage(index + 1),
-        icon: 'file-remove-outline',
-        tone: 'danger',
-      } as const;
-      const whole = {
-        value: pageOrder,
-        label: words.deleteDocument,
-        detail: words.deleteDocumentDetail,
-        icon: 'trash-can-outline',
-        tone: 'danger',
-      } as const;
-      const pageIds = await choose<readonly string[]>({
+      const pageIds = await choose({
         title: strings.common.delete,
-        options: pages.length > 1 ? [thePage, whole] : [whole],
+        options: deletions(pageOrder, index),
       });
-      if (pageIds) await remove([...pageIds]);
+      if (pageIds) await remove(pageIds);
     },
   };
 

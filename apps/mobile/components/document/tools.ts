@@ -1,3 +1,4 @@
+import type { Option } from '../../context/PromptsContext';
 import type { PremiumFeature } from '../../lib/features/premium/standing';
 import { strings } from '../../lib/i18n';
 import type { IconName, Tone } from '../../lib/theme/tokens';
@@ -51,3 +52,23 @@ export const documentTools: DocumentTool[] = [
     start: ({ remove }) => remove(),
   },
 ];
+
+export const pageSources: Option<'camera' | 'pdf'>[] = [
+  { value: 'camera', label: strings.document.fromCamera, icon: 'camera-outline' },
+  { value: 'pdf', label: strings.intake.importPdf, icon: 'file-import-outline' },
+];
+
+/** What Delete offers, each as the pages that go. With its last page, a document goes to the trash. */
+export function deletions(pageOrder: string[], index: number): Option<string[]>[] {
+  const { deletePage, deleteDocument } = strings.document;
+  const options: Option<string[]>[] = [
+    {
+      value: [pageOrder[index]],
+      label: deletePage(index + 1),
+      icon: 'file-remove-outline',
+      tone: 'danger',
+    },
+    { value: pageOrder, label: deleteDocument, icon: 'trash-can-outline', tone: 'danger' },
+  ];
+  return pageOrder.length > 1 ? options : options.slice(1);
+}

@@ -49,6 +49,7 @@ export function DocumentMenu({ summary, onSelect, onClose }: Props): ReactNode {
       icon: 'lock-outline',
       tone: 'protect',
       badge: locked || allows('password') ? undefined : common.premium,
+      badgeTone: 'premium',
       value: closeAnd(protect),
     },
     {

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
@@ -25,6 +25,10 @@ export function PageGrid({ width, selection: { ids, toggle } }: Props): ReactNod
   // The grid keeps a dropped page where it fell, so after a failed save it has to start afresh.
   const [failures, setFailures] = useState(0);
 
+  // Letting go of a dragged page is not a tap on it.
+  const dragging = useRef(false);
+  const onPress = useCallback((pageId: string) => dragging.current || toggle(pageId), [toggle]);
+
   const room = width - 2 * sizes.gutter + GAP;
   const columns = Math.max(3, Math.floor(room / 140));
   const cell = room / columns - GAP;
@@ -35,10 +39,10 @@ export function PageGrid({ width, selection: { ids, toggle } }: Props): ReactNod
         number={index + 1}
         width={cell}
         selected={ids.has(item.id)}
-        onPress={toggle}
+        onPress={onPress}
       />
     ),
-    [cell, ids, toggle],
+    [cell, ids, onPress],
   );
 
   return (
@@ -57,9 +61,12 @@ export function PageGrid({ width, selection: { ids, toggle } }: Props): ReactNod
         itemEntering={null}
         itemExiting={null}
         hapticsEnabled
+        onDragStart={() => (dragging.current = true)}
+        onActiveItemDropped={() => (dragging.current = false)}
         onDragEnd={({ key, fromIndex, toIndex }) => {
           if (fromIndex === toIndex) return;
           movePages(library.open(id), [key], toIndex).catch((error: unknown) => {
+            dragging.current = false;
             setFailures(failures + 1);
             showError(error);
           });

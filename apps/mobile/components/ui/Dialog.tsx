@@ -28,7 +28,13 @@ export function Dialog({
 }: Props): ReactNode {
   return (
     <Lifted>
-      <Overlay label={title} onClose={onClose} position="center" style={styles.dialog}>
+      <Overlay
+        label={title}
+        onClose={onClose}
+        firm={Boolean(children)}
+        position="center"
+        style={styles.dialog}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}

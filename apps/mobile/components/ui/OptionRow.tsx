@@ -38,7 +38,7 @@ export function OptionRow({ option, chosen, onPress }: Props): ReactNode {
           </Text>
         ) : null}
       </View>
-      {badge ? <Badge label={badge} tone={tone} /> : null}
+      {badge ? <Badge label={badge} tone={option.badgeTone ?? tone} /> : null}
       {chosen && <Icon name="check" size={20} colour={tones.brand.text} />}
     </Touchable>
   );

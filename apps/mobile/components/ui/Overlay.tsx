@@ -11,6 +11,8 @@ import { useModal } from './useModal';
 type Props = {
   label: string;
   onClose: () => void;
+  /** Whether a tap beside the panel is ignored, so that typed text is not lost by accident. */
+  firm?: boolean;
   position: 'center' | 'flex-end';
   style: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -24,7 +26,7 @@ const rise = {
 };
 
 /** A modal panel on a scrim: what a sheet and a dialog have in common. */
-export function Overlay({ label, onClose, position, style, children }: Props): ReactNode {
+export function Overlay({ label, onClose, firm, position, style, children }: Props): ReactNode {
   const { page, hairline } = usePalette();
   const { top } = useSafeAreaInsets();
   const panel = useModal(onClose);
@@ -39,6 +41,7 @@ export function Overlay({ label, onClose, position, style, children }: Props): R
           <Pressable
             aria-hidden
             tabIndex={-1}
+            disabled={firm}
             onPress={() => onClose()}
             style={StyleSheet.absoluteFill}
           />

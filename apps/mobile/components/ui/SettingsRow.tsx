@@ -36,14 +36,16 @@ export function SettingsRow({
     <Row {...control} style={[layout.row, styles.row, { borderColor: hairline }]}>
       <Tile icon={icon} tone={tone} size={36} />
       <View style={layout.fill}>
-        <Text variant="row">{label}</Text>
+        <Text variant="row" tone={control.disabled ? 'secondary' : undefined}>
+          {label}
+        </Text>
         {detail ? (
           <Text variant="detail" tone="secondary">
             {detail}
           </Text>
         ) : null}
       </View>
-      <View style={styles.end}>
+      <View style={[styles.end, control.disabled && styles.dimmed]}>
         {value ? (
           <Text tone="secondary" style={styles.value}>
             {value}
@@ -57,7 +59,9 @@ export function SettingsRow({
 }
 
 const styles = StyleSheet.create({
-  row: { padding: 12, borderTopWidth: 1 },
+  // A disabled row says why it is, so its text is not dimmed.
+  row: { opacity: 1, padding: 12, borderTopWidth: 1 },
   end: { maxWidth: '45%', flexDirection: 'row', alignItems: 'center', gap: 2 },
+  dimmed: { opacity: 0.45 },
   value: { flexShrink: 1, textAlign: 'right' },
 });

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -11,16 +13,26 @@ import { sizes } from '../../lib/theme/tokens';
 type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
 /** Whatever can be tapped: large enough for a thumb, and dimmed while pressed or disabled. */
-export function Touchable({ style, ...rest }: Props): ReactNode {
+export function Touchable({ role = 'button', style, ...rest }: Props): ReactNode {
+  // Left to itself, a browser presses only buttons on Space: not switches, radios or checkboxes.
+  const keys = Platform.OS === 'web' &&
+    role !== 'button' && {
+      onKeyDown(event: GestureResponderEvent & { key: string }): void {
+        if (event.key !== ' ' || rest.disabled) return;
+        event.preventDefault();
+        rest.onPress?.(event);
+      },
+    };
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...keys}
       {...rest}
       style={({ pressed }) => [
         styles.target,
+        rest.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        rest.disabled && styles.disabled,
       ]}
     />
   );

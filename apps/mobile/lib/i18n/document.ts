@@ -21,10 +21,8 @@ export const documentView = {
     fax: 'Fax',
   },
   fromCamera: 'Scan with the camera',
-  fromPhotos: 'Import photos',
   deletePage: (number: number): string => `Delete page ${number}`,
   deleteDocument: 'Delete document',
-  deleteDocumentDetail: 'It can be restored from the Trash.',
   pagesDeleted: (count: number): string => `Deleted ${common.pages(count)}`,
   reorder: {
     hint: 'Hold and drag a page to move it. Tap to select.',

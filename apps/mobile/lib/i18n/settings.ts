@@ -6,7 +6,7 @@ export const settings = {
   colour: 'Colour mode',
   colours: { color: 'Colour', grayscale: 'Grayscale', bw: 'Black and white' },
   autoShutter: 'Auto shutter',
-  autoShutterDetail: 'Takes the picture once the page holds still',
+  autoShutterDetail: 'Shoots once the page holds still',
   exporting: 'Export',
   format: 'Default format',
   quality: 'Default quality',
