@@ -5,11 +5,13 @@ import { useServices } from '../../context/ServicesContext';
 import { useOnForeground } from '../../hooks/useOnForeground';
 import { purgeTrash } from '../../lib/features/documents/trash';
 import { logFault } from '../../lib/platform/log';
+import { temporaryFiles } from '../../lib/platform/temporary';
 
 /** What goes on whichever screen is open. */
 export function BackgroundWork(): null {
   const { library, membership } = useServices();
   useEffect(() => void library.recover().catch(logFault), [library]);
+  useEffect(() => void temporaryFiles.sweep().catch(logFault), []);
   useOnForeground(() => purgeTrash(library));
   useOnForeground(membership.refresh);
   useEffect(() => {
