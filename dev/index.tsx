@@ -8,10 +8,12 @@ import { DevPanel } from './panel/DevPanel';
 import { backendUrl } from './stand-ins/backendUrl';
 import { standInBilling } from './stand-ins/billing';
 import { standInBiometrics } from './stand-ins/biometrics';
+import { devCamera } from './stand-ins/camera';
 
 const services = createServices({
   billing: standInBilling,
   biometrics: standInBiometrics,
+  camera: devCamera,
   serverUrl: backendUrl,
 });
 

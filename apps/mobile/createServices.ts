@@ -14,7 +14,7 @@ import { keychain } from './lib/platform/keychain';
 import { temporaryFiles } from './lib/platform/temporary';
 
 /** What an entry point chooses. The rest is the same in all of them. */
-type Given = Pick<Services, 'billing' | 'biometrics' | 'serverUrl'>;
+type Given = Pick<Services, 'billing' | 'biometrics' | 'camera' | 'serverUrl'>;
 
 export function createServices(given: Given): Services {
   const device = { files, keyValue: AsyncStorage, coordinator: createCoordinator(), cryptography };

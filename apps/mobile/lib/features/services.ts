@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { Billing } from '../platform/billing/types';
 import type { Biometrics } from '../platform/biometrics/types';
+import type { Camera } from '../platform/camera/types';
 import type { Device, Library } from './documents/library';
 import type { Preferences } from './preferences/preferences';
 import type { Membership } from './premium/membership';
@@ -17,6 +18,7 @@ export interface Services extends Device {
   preferences: StoredValue<Preferences>;
   membership: Membership;
   keeper: Keeper;
+  camera: Camera;
   /** Null where there is no app store. */
   billing: Billing | null;
   /** Null where the device has no authentication of its own. */

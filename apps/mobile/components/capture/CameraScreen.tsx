@@ -1,0 +1,220 @@
+import { fitInside } from '@flatleaf/engine/geometry/quad';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { usePreferences } from '../../context/PreferencesContext';
+import { usePrompts, usePromptState } from '../../context/PromptsContext';
+import { useServices } from '../../context/ServicesContext';
+import { useLiveCamera, useLowStorage } from '../../hooks/useLiveCamera';
+import type { ScanSession } from '../../lib/features/capture/session';
+import type { Watcher } from '../../lib/features/capture/watcher';
+import { strings } from '../../lib/i18n';
+import { thump } from '../../lib/platform/haptics';
+import { palettes, radii } from '../../lib/theme/tokens';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { layout } from '../ui/layout';
+import { ProgressCard } from '../ui/ProgressCard';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { Blink } from './Blink';
+import { CameraBlocked } from './CameraBlocked';
+import { CameraToggles } from './CameraToggles';
+import { CaptionedButton } from './CaptionedButton';
+import { GuidanceLine } from './GuidanceLine';
+import { LiveOutline } from './LiveOutline';
+import { ModeSwitch } from './ModeSwitch';
+import { PageStack } from './PageStack';
+import { ShutterButton } from './ShutterButton';
+import { Stage } from './Stage';
+import { useCountdown } from './useCountdown';
+
+type Props = {
+  session: ScanSession;
+  watcher: Watcher;
+  /** With the pages that the document had before. */
+  pageCount: number;
+  cameraOn: boolean;
+  busy: 'importing' | 'leaving' | null;
+  onImport: () => void;
+  onDone: () => void;
+  onClose: () => void;
+};
+
+const words = strings.capture;
+const USUAL_SHAPE = { width: 3, height: 4 };
+
+function StayAwake(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+export function CameraScreen({
+  session,
+  watcher,
+  pageCount,
+  cameraOn,
+  busy,
+  onImport,
+  onDone,
+  onClose,
+}: Props): ReactNode {
+  const { Viewfinder } = useServices().camera;
+  const { showError } = usePrompts();
+  const { mode, filter, review, front, importing } = useStore(session.state);
+  const { documentId, pageIds } = useStore(session.tray.state);
+  const [auto, setAuto] = useState(usePreferences().autoShutter);
+  const [torch, setTorch] = useState(false);
+  const [shots, setShots] = useState(0);
+  const lowStorage = useLowStorage(shots + pageCount);
+
+  const asking = usePromptState(({ queue }) => queue.length > 0);
+  const watching = !review && !busy && !asking;
+  const countdown = useCountdown(watcher, auto && watching);
+  const { running, source, trouble, retry, onReady, onError } = useLiveCamera({
+    watcher,
+    on: cameraOn,
+    watching,
+    auto,
+    onShot(photo) {
+      thump();
+      setShots(shots + 1);
+      session.shoot(photo).catch(showError);
+      return mode === 'batch';
+    },
+  });
+  const wording = {
+    ...words.guidance,
+    ...(mode === 'card' && (front ? words.backGuidance : words.frontGuidance)),
+    ...(!auto && words.manualGuidance),
+  };
+
+  return (
+    <Screen>
+      {mode === 'batch' && (running || importing) && <StayAwake />}
+      <View style={styles.top}>
+        <IconButton
+          icon="close"
+          label={words.close}
+          disabled={busy === 'leaving'}
+          onPress={onClose}
+        />
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="heading"
+          numberOfLines={1}
+          style={layout.fill}
+        >
+          {session.destination.retake
+            ? words.retake
+            : pageCount > 0
+              ? strings.common.pages(pageCount)
+              : words.camera}
+        </Text>
+        <CameraToggles
+          auto={auto}
+          torch={torch}
+          hasTorch={source?.hasTorch ?? false}
+          filter={filter}
+          onAuto={setAuto}
+          onTorch={setTorch}
+          onFilter={(choice) => session.state.setState({ filter: choice })}
+        />
+      </View>
+      {lowStorage && (
+        <View style={[layout.column, styles.notice]}>
+          <Banner tone="warning" message={words.lowStorage} />
+        </View>
+      )}
+
+      <View style={layout.fill}>
+        {trouble ? (
+          <CameraBlocked trouble={trouble} onRetry={retry} />
+        ) : (
+          <Stage>
+            {(bounds) => {
+              const size = fitInside(source?.shape ?? USUAL_SHAPE, bounds);
+              return (
+                <View style={[styles.viewfinder, size, size.width < bounds.width && styles.inset]}>
+                  {running && (
+                    <Viewfinder
+                      torch={torch && (!review || review === 'opening')}
+                      onReady={onReady}
+                      onError={onError}
+                    />
+                  )}
+                  {source && watching && (
+                    <>
+                      <LiveOutline watcher={watcher} countdown={countdown} size={size} />
+                      <GuidanceLine watcher={watcher} wording={wording} />
+                    </>
+                  )}
+                  <Blink shots={shots} />
+                  {documentId && pageIds.length > 0 && (
+                    <PageStack
+                      documentId={documentId}
+                      pageIds={pageIds}
+                      onUndo={() => void session.tray.undo().then(() => watcher.rearm(), showError)}
+                    />
+                  )}
+                </View>
+              );
+            }}
+          </Stage>
+        )}
+        {mode === 'batch' && importing && (
+          <View style={[StyleSheet.absoluteFill, layout.centre]}>
+            <View style={layout.column}>
+              <ProgressCard
+                title={words.importing}
+                detail={words.photoOf(importing.number, importing.total)}
+                progress={(importing.number - 1) / importing.total}
+                onCancel={() => session.stop()}
+              />
+            </View>
+          </View>
+        )}
+      </View>
+
+      {!session.destination.retake && <ModeSwitch session={session} disabled={busy !== null} />}
+      <View style={[layout.column, styles.bottom]}>
+        <View style={styles.left}>
+          <CaptionedButton
+            icon="image-multiple-outline"
+            label={words.photos}
+            aria-label={words.importPhotos}
+            disabled={busy !== null}
+            onPress={onImport}
+          />
+        </View>
+        <ShutterButton
+          countdown={countdown}
+          disabled={!source || busy !== null}
+          onPress={() => watcher.press()}
+        />
+        <View style={styles.right}>
+          <Button
+            label={strings.common.done}
+            variant={pageIds.length > 0 ? 'main' : 'quiet'}
+            busy={busy === 'leaving'}
+            onPress={onDone}
+          />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { minHeight: 57, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 5 },
+  notice: { paddingTop: 0, paddingBottom: 8 },
+  viewfinder: { overflow: 'hidden', backgroundColor: palettes.dark.card },
+  inset: { borderRadius: radii.card },
+  bottom: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingTop: 6, paddingBottom: 12 },
+  left: { flex: 1, alignItems: 'flex-start' },
+  right: { flex: 1, alignItems: 'flex-end' },
+});
