@@ -1,4 +1,4 @@
-import { degrees, PDFName, setGraphicsState } from '@cantoo/pdf-lib';
+import { degrees, PDFName, PDFString, setGraphicsState } from '@cantoo/pdf-lib';
 import { readPdfPages } from '@flatleaf/engine/client/read-pdf';
 import { visibleWords } from '@flatleaf/engine/geometry/marks';
 import { boxCorners } from '@flatleaf/engine/geometry/quad';
@@ -83,6 +83,24 @@ describe('reading a PDF', () => {
     expect(shareOf(pixels, isDark, surname)).toBeGreaterThan(0.05);
     expect(joinWords(words)).toBe('Ada Byron');
     expect(visibleWords(words, [{ kind: 'redaction', corners: boxCorners(surname) }])).toEqual([]);
+  });
+
+  it('reads Japanese through a character map that the file does not carry', async () => {
+    const { words } = await readStrip((page) => {
+      const { context } = page.doc;
+      const [Registry, Ordering] = [PDFString.of('Adobe'), PDFString.of('Japan1')];
+      const face = {
+        Subtype: 'CIDFontType0',
+        CIDSystemInfo: { Registry, Ordering },
+        FontDescriptor: { FontName: 'HeiseiMin-W3', Flags: 6 },
+      };
+      const font = { Subtype: 'Type0', Encoding: '90ms-RKSJ-H', DescendantFonts: [face] };
+      page.node.setFontDictionary(PDFName.of('J'), context.register(context.obj(font)));
+      page.node.addContentStream(
+        context.register(context.stream('BT /J 20 Tf 9 40 Td <93fa967b8cea> Tj ET')),
+      );
+    });
+    expect(joinWords(words)).toBe('日本語');
   });
 
   it('applies a soft mask, as drop shadows have', async () => {

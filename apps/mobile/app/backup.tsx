@@ -24,7 +24,6 @@ export default function BackupRoute(): ReactNode {
     />
   ) : (
     <>
-      {verdict && <Banner {...verdict} />}
       <Button
         tone="backup"
         icon="archive-arrow-down-outline"
@@ -42,12 +41,15 @@ export default function BackupRoute(): ReactNode {
   );
   return (
     <ToolScreen
+      // A new verdict starts the screen from its top, where the banner is.
+      key={verdict?.message}
       title={words.title}
       subtitle={lastCreated ? words.last(format(lastCreated, 'PP')) : words.never}
       icon="backup-restore"
       tone="backup"
       footer={footer}
     >
+      {verdict && <Banner {...verdict} />}
       <Hero
         tone="backup"
         icon="shield-check-outline"

@@ -13,7 +13,7 @@ export const intake = {
   allImported: (count: number): string => (count === 1 ? 'PDF imported' : `${count} PDFs imported`),
   passwordTitle: 'This PDF has a password',
   passwordMessage: (name: string): string =>
-    `Enter it to import “${name}”. The imported pages will not ask for it.`,
+    `Enter it to import “${name}”. The copy in Flatleaf will not have this password.`,
   password: 'Password',
   open: 'Open',
   failures: {
