@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { usePrompts } from '../../context/PromptsContext';
 import { usePdfImport, type ImportOutcome } from '../../hooks/usePdfImport';
+import { useScanPhotos } from '../../hooks/useScanSession';
 import { explain } from '../../lib/features/explain';
 import { strings } from '../../lib/i18n';
 import { Banner } from '../ui/Banner';
@@ -16,14 +17,18 @@ const words = strings.intake;
 
 export function ImportScreen(): ReactNode {
   const { toast } = usePrompts();
+  const scanPhotos = useScanPhotos();
   const { rows, outcome, error, cancel } = usePdfImport(leave);
 
   function leave({ rows: ended, arrival }: ImportOutcome): void {
     const ids = ended.flatMap(({ documentId }) => documentId ?? []);
-    if (ids.length === 1 && 'folder' in arrival.destination)
-      return router.replace(`/document/${ids[0]}`);
-    if (ids.length > 0) toast({ message: words.allImported(ids.length), tone: 'success' });
-    goBack();
+    if (ids.length === 1 && 'folder' in arrival.destination) {
+      router.replace(`/document/${ids[0]}`);
+    } else {
+      if (ids.length > 0) toast({ message: words.allImported(ids.length), tone: 'success' });
+      goBack();
+    }
+    if (arrival.images.length > 0) scanPhotos(arrival.images);
   }
 
   const footer =

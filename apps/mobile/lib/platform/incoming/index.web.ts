@@ -16,7 +16,9 @@ function wrap(file: File, uri: string): IncomingFile {
 
 export const incoming: Incoming = {
   async pick(type, { multiple }) {
-    const { assets } = await duringSystemScreen(() => getDocumentAsync({ type, multiple }));
+    const { assets } = await duringSystemScreen(() =>
+      getDocumentAsync({ type, multiple, base64: false }),
+    );
     return (assets ?? []).flatMap(({ file, uri }) => (file ? wrap(file, uri) : []));
   },
   // A web page is not among the targets of a share sheet.
