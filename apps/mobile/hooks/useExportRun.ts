@@ -1,17 +1,20 @@
 import { isCancellation } from '@flatleaf/engine/model/failure';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { PlainError } from '../lib/features/errors';
 import { writeExport, type ExportOrder } from '../lib/features/export/exportFiles';
 import { strings } from '../lib/i18n';
+import { outlets } from '../lib/platform/outlets';
 import type { Outlet } from '../lib/platform/outlets/types';
 import type { ExportForm } from './useExportForm';
 import { useHandOver } from './useHandOver';
+import { useLongTask } from './useLongTask';
 import { usePhotoAccess } from './usePhotoAccess';
 import { usePremium } from './usePremium';
 import { useProtection } from './useProtection';
+
+const PRODUCTS = { pdf: 'pdf', jpeg: 'jpeg', photos: 'jpeg', print: outlets.prints } as const;
 
 export interface ExportRun {
   start: (outlet: Outlet) => void;
@@ -28,8 +31,6 @@ export function useExportRun(form: ExportForm, onDone: () => void): ExportRun {
   const photos = usePhotoAccess();
   const handOver = useHandOver();
   const [progress, setProgress] = useState<ExportRun['progress']>(null);
-  const running = useRef<AbortController>(null);
-  useEffect(() => () => running.current?.abort(), []);
 
   /** Asks whatever must be asked first. Null when the user backs out. */
   async function takeOrder(outlet: Outlet): Promise<ExportOrder | null> {
@@ -52,7 +53,7 @@ export function useExportRun(form: ExportForm, onDone: () => void): ExportRun {
       });
     }
     return {
-      product: chosen === 'photos' ? 'jpeg' : chosen,
+      product: PRODUCTS[chosen],
       excerpts,
       quality,
       paper,
@@ -61,8 +62,7 @@ export function useExportRun(form: ExportForm, onDone: () => void): ExportRun {
     };
   }
 
-  async function run(outlet: Outlet): Promise<void> {
-    const { signal } = (running.current = new AbortController());
+  async function run(signal: AbortSignal, outlet: Outlet): Promise<void> {
     // A locked document's pending pages are processed only while it is being visited.
     const visits = form.excerpts.map(({ scan }) => services.keeper.visit(scan.id));
     const leave = (): void => visits.splice(0).forEach((end) => end());
@@ -79,17 +79,16 @@ export function useExportRun(form: ExportForm, onDone: () => void): ExportRun {
       if (!isCancellation(error)) throw error;
     } finally {
       leave();
-      running.current = null;
       setProgress(null);
     }
   }
 
-  const { mutate, error } = useMutation({ mutationFn: run });
+  const { mutate, isPending, cancel, error } = useLongTask(run);
   return {
     start(outlet) {
-      if (!running.current) mutate(outlet);
+      if (!isPending) mutate(outlet);
     },
-    cancel: () => running.current?.abort(),
+    cancel,
     progress,
     error,
   };

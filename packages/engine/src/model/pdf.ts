@@ -13,8 +13,8 @@ export interface PdfStyle {
   quality: Quality;
   paper: Paper;
   /**
-   * `fitted` gives each page its picture's shape. `print` puts it on a whole sheet. `fax` does too,
-   * always upright, in black and white and clear of the header line.
+   * `fitted` gives each page its picture's shape. `print` puts it on a whole, upright sheet. `fax`
+   * does too, in black and white and clear of the header line.
    */
   layout: 'fitted' | 'print' | 'fax';
   footer: string | null;

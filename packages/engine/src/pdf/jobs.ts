@@ -1,3 +1,4 @@
+import { layOutPage } from '../geometry/paper';
 import { encodeSurface } from '../image/codec';
 import type { Bytes } from '../model/bytes';
 import type { PdfPageSource, PdfStyle } from '../model/pdf';
@@ -5,7 +6,6 @@ import { QUALITIES } from '../model/sheet';
 import { renderSheet, type RenderedPage } from '../page/render';
 import { importPart, type Job, type JobTools } from '../worker/job';
 import { encodeG4 } from './g4';
-import { layOutPage } from './layout';
 import type * as Writer from './writer';
 
 function loadWriter(tools: JobTools): Promise<typeof Writer> {
@@ -36,7 +36,7 @@ async function makePdfPage(
     renderSheet(sheet, { longEdge, footer: style.footer, fax: style.layout === 'fax' }),
   ]);
   const picture = await compress(page, jpegQuality);
-  const layout = layOutPage(picture, sheet, style);
+  const layout = layOutPage(page.shape, sheet, style);
   return writer.page(plan, { index, picture, layout, words, rotation: sheet.rotation });
 }
 

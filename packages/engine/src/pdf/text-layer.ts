@@ -10,11 +10,12 @@ import {
   type PDFOperator,
 } from '@cantoo/pdf-lib';
 
+import type { PageLayout } from '../geometry/paper';
 import { boundingBox, boxCorners, clamp, distance, turnBy, turnPoint } from '../geometry/quad';
 import type { Point, Rotation } from '../model/plane';
 import type { Word } from '../model/words';
 import { encodeText, GLYPH } from './blank-font';
-import { tidy, toPdfSpace, type PageLayout } from './layout';
+import { tidy, toPdfSpace } from './space';
 
 export const FONT_KEY = 'Words';
 

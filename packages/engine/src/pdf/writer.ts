@@ -18,6 +18,7 @@ import {
   type PDFOperator,
 } from '@cantoo/pdf-lib';
 
+import type { PageLayout } from '../geometry/paper';
 import { FULL_FRAME, mapQuad } from '../geometry/quad';
 import type { Bytes } from '../model/bytes';
 import type { Rotation, Size } from '../model/plane';
@@ -25,7 +26,7 @@ import type { Word } from '../model/words';
 import { describeBlankFont } from './blank-font';
 import { joinBytes, random } from './bytes';
 import { createLock, describeLock, seal, sealString, type PdfLock } from './encryption';
-import { mediaBox, tidy, toPdfSpace, type PageLayout } from './layout';
+import { mediaBox, tidy, toPdfSpace } from './space';
 import { drawWords, FONT_KEY } from './text-layer';
 
 /** Its picture, its contents and, last, the page itself. */

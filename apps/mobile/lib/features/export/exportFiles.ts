@@ -1,10 +1,12 @@
 import { makeInOrder } from '@flatleaf/engine/client/in-order';
 import type { Engine } from '@flatleaf/engine/client/types';
+import { layOutPage } from '@flatleaf/engine/geometry/paper';
 import { stopIfCancelled } from '@flatleaf/engine/model/failure';
 import type { PdfStyle } from '@flatleaf/engine/model/pdf';
 
 import { StorageFullError } from '../../platform/files/types';
-import type { AddFile, TemporaryFile } from '../../platform/temporary/types';
+import type { PrintableFile } from '../../platform/outlets/types';
+import type { AddFile } from '../../platform/temporary/types';
 import type { Library } from '../documents/library';
 import { sheetOf } from '../documents/page';
 import type { DocumentDetails, Door } from '../documents/types';
@@ -19,8 +21,8 @@ export interface Excerpt {
 }
 
 export interface ExportOrder extends Omit<PdfStyle, 'layout'> {
-  /** `print` is one PDF of whole sheets for all the documents together. */
-  product: 'pdf' | 'jpeg' | 'print';
+  /** `sheets` is one PDF of whole sheets for all the documents together. */
+  product: 'pdf' | 'jpeg' | 'sheets';
   excerpts: (Excerpt & { door: Door; password: string | null })[];
   estimatedBytes: number;
 }
@@ -36,7 +38,7 @@ export async function writeExport(
   { product, excerpts, estimatedBytes, ...style }: ExportOrder,
   add: AddFile,
   { signal, onPagesDone }: ExportWatch,
-): Promise<TemporaryFile[]> {
+): Promise<PrintableFile[]> {
   if ((await library.files.freeBytes()) <= estimatedBytes) throw new StorageFullError();
   const pagesOf = await Promise.all(
     excerpts.map(({ door, scan, indices }) =>
@@ -49,13 +51,13 @@ export async function writeExport(
     ),
   );
   const stems = distinctStems(excerpts.map(({ title }) => title));
-  const files: TemporaryFile[] = [];
+  const files: PrintableFile[] = [];
   let done = 0;
   onPagesDone(done);
 
   async function addPdf(at: number, pages: OutgoingPage[]): Promise<void> {
     const { title, password } = excerpts[at];
-    const layout = product === 'print' ? 'print' : 'fitted';
+    const layout = product === 'sheets' ? 'print' : 'fitted';
     const options = { signal, onProgress: () => onPagesDone(++done) };
     const file = await add(`${stems[at]}.pdf`, 'application/pdf', (write) =>
       writePagesAsPdf(engine, pages, { ...style, layout, title, password, write }, options),
@@ -69,17 +71,18 @@ export async function writeExport(
       pages.length,
       async (i) => {
         const sheet = await sheetOf(pages[i].door, pages[i].page);
-        return engine.run('exportJpeg', { sheet, ...style }, { signal });
+        const image = await engine.run('exportJpeg', { sheet, ...style }, { signal });
+        return { ...image, layout: layOutPage(image, sheet, { ...style, layout: 'print' }) };
       },
-      async ({ bytes }, i) => {
+      async ({ bytes, layout }, i) => {
         const name = `${pageStemOf(stems[at], indices[i] + 1, scan.pageOrder.length)}.jpg`;
-        files.push(await add(name, 'image/jpeg', (write) => write(bytes)));
+        files.push({ ...(await add(name, 'image/jpeg', (write) => write(bytes))), layout });
         onPagesDone(++done);
       },
     );
   }
 
-  const batches = product === 'print' ? [pagesOf.flat()] : pagesOf;
+  const batches = product === 'sheets' ? [pagesOf.flat()] : pagesOf;
   for (const [at, pages] of batches.entries()) {
     await (product === 'jpeg' ? addJpegs : addPdf)(at, pages);
   }

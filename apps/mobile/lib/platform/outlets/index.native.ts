@@ -22,6 +22,7 @@ export const outlets: Outlets = {
       const { success } = await Share.open({ urls, type, failOnCancel: false });
       return success ? 'handedOver' : 'cancelled';
     }),
+  prints: 'sheets',
   async print([pdf]) {
     try {
       await duringSystemScreen(() => printAsync({ uri: addressOf(pdf) }));

@@ -1,25 +1,18 @@
 import { duringSystemScreen } from '../presence';
 import { browserFileOf } from '../temporary/index.web';
+import { printPictures } from './print.web';
 import type { Outcome, Outlets } from './types';
 
 /** Browsers drop downloads that follow each other more closely. */
 const DOWNLOAD_GAP_MS = 150;
 const ADDRESS_LIFE_MS = 60_000;
 
-/** The print dialog reads from its frame for as long as it is open, and does not say when it closes. */
-let printFrame: HTMLIFrameElement | undefined;
-
-function briefAddressOf(file: File): string {
-  const address = URL.createObjectURL(file);
-  setTimeout(() => URL.revokeObjectURL(address), ADDRESS_LIFE_MS);
-  return address;
-}
-
 async function download(files: File[]): Promise<Outcome> {
   for (const [index, file] of files.entries()) {
     if (index > 0) await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_GAP_MS));
-    const link = { href: briefAddressOf(file), download: file.name };
-    Object.assign(document.createElement('a'), link).click();
+    const href = URL.createObjectURL(file);
+    Object.assign(document.createElement('a'), { href, download: file.name }).click();
+    setTimeout(() => URL.revokeObjectURL(href), ADDRESS_LIFE_MS);
   }
   return 'downloaded';
 }
@@ -39,20 +32,8 @@ export const outlets: Outlets = {
       throw error;
     }
   },
-  async print([pdf]) {
-    const file = await browserFileOf(pdf);
-    if (!navigator.pdfViewerEnabled) return download([file]);
-    printFrame?.remove();
-    const frame = (printFrame = document.createElement('iframe'));
-    frame.style.cssText = 'position: fixed; width: 1px; height: 1px; opacity: 0; border: 0';
-    await new Promise((onload) => {
-      document.body.append(
-        Object.assign(frame, { onload, inert: true, src: briefAddressOf(file) }),
-      );
-    });
-    frame.contentWindow?.print();
-    return 'handedOver';
-  },
+  prints: 'jpeg',
+  print: printPictures,
   save: async (files) => download(await Promise.all(files.map(browserFileOf))),
   photoLibrary: null,
 };

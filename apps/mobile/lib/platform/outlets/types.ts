@@ -1,7 +1,12 @@
+import type { PageLayout } from '@flatleaf/engine/geometry/paper';
+
 import type { TemporaryFile } from '../temporary/types';
 
 /** How files left. A system screen that does not report a cancel counts as `handedOver`. */
 export type Outcome = 'handedOver' | 'downloaded' | 'savedToPhotos' | 'cancelled';
+
+/** A picture comes with its place on the paper. */
+export type PrintableFile = TemporaryFile & { layout?: PageLayout };
 
 export type Outlet = 'share' | 'save' | 'print';
 
@@ -12,8 +17,9 @@ export interface Outlets {
    * another, or answer false to give up.
    */
   share: (files: TemporaryFile[], askForTap: () => Promise<boolean>) => Promise<Outcome>;
-  /** Takes one PDF, not encrypted. */
-  print: (files: TemporaryFile[]) => Promise<Outcome>;
+  /** A phone prints one PDF of whole sheets; a browser, a JPEG for each page. */
+  prints: 'sheets' | 'jpeg';
+  print: (files: PrintableFile[]) => Promise<Outcome>;
   /** Into the photo library where there is one, and otherwise as downloads. */
   save: (files: TemporaryFile[]) => Promise<Outcome>;
   photoLibrary: {

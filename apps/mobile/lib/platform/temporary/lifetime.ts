@@ -2,7 +2,7 @@ import { logFault } from '../log';
 import type { TemporaryFiles, TemporaryFolders } from './types';
 
 /** A download, Android's print dialog and a receiving app all read a file after it is handed over. */
-const LINGER_MS = 5 * 60_000;
+export const LINGER_MS = 5 * 60_000;
 
 export function createTemporaryFiles(
   folders: TemporaryFolders,

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { turnSize } from '../geometry/quad';
 import { PAPERS } from '../model/pdf';
-import { layOutPage } from './layout';
+import { layOutPage } from './paper';
+import { turnSize } from './quad';
 
 const scan = { physicalSize: null, rotation: 0, back: null };
 const A5 = { width: 148, height: 210 };
