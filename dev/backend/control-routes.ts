@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import type { FaxService } from '@flatleaf/server/faxes/service';
 import { Refusal } from '@flatleaf/server/refusal';
 import cors from 'cors';
@@ -22,13 +24,12 @@ export function withControls(
   const faxes: FaxService = {
     ...service,
     async accept(submission) {
-      const { request, upload, idempotencyKey } = submission;
+      const { request, path, idempotencyKey } = submission;
       if (switches.refuseWith) throw new Refusal('not-allowed', switches.refuseWith);
       if (request.toNumber === TEST_NUMBERS.refused) {
         throw new Refusal('not-allowed', 'This number does not accept faxes.');
       }
-      const pdf = Buffer.alloc((await upload.stat()).size);
-      await upload.read({ buffer: pdf, position: 0 });
+      const pdf = await readFile(path);
       const receipt = await service.accept(submission);
       const { serverJobId } = receipt;
       received.set(serverJobId, { fax: { ...request, serverJobId, idempotencyKey }, pdf });

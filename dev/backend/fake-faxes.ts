@@ -1,39 +1,49 @@
-import { randomUUID } from 'node:crypto';
-
 import type { FaxReport } from '@flatleaf/contract/fax';
+import { assertDiallable, assertSameFax, newJobId } from '@flatleaf/server/faxes/rules';
 import type { FaxService } from '@flatleaf/server/faxes/service';
+import type { PdfWorkers } from '@flatleaf/server/pdf/workers';
 
 import type { FaxSwitches } from './controls';
-import { TEST_NUMBERS } from './test-numbers';
+import { pretendedState } from './stand-in-line';
 
-const FAILURES: Record<string, string | undefined> = {
-  [TEST_NUMBERS.busy]: 'The line was busy.',
-  [TEST_NUMBERS.noAnswer]: 'There was no answer.',
-};
+interface Job {
+  id: string;
+  fingerprint: string;
+  toNumber: string;
+  acceptedAt: number;
+}
 
 /** The fax backend with no database and no line: a job moves on as time passes. */
-export function createFakeFaxes(switches: FaxSwitches): FaxService {
-  const jobs: { id: string; key: string; toNumber: string; acceptedAt: number }[] = [];
+export function createFakeFaxes(switches: FaxSwitches, pdfWorkers: PdfWorkers): FaxService {
+  const jobsByKey = new Map<string, Job>();
 
-  function report({ toNumber, acceptedAt }: (typeof jobs)[number]): FaxReport {
-    const onLineMs = Date.now() - acceptedAt - switches.queuedMs;
-    if (onLineMs < 0) return { status: 'queued', errorMessage: null };
-    if (onLineMs < switches.sendingMs) return { status: 'sending', errorMessage: null };
-    const errorMessage = FAILURES[toNumber] ?? null;
-    return { status: errorMessage ? 'failed' : 'delivered', errorMessage };
+  function report({ toNumber, acceptedAt }: Job): FaxReport {
+    const startedAt = acceptedAt + switches.queuedMs;
+    if (Date.now() < startedAt) return { status: 'queued', errorMessage: null };
+    const state = pretendedState(toNumber, startedAt, switches);
+    if (state.kind === 'failed') return { status: 'failed', errorMessage: state.reason };
+    return { status: state.kind === 'delivered' ? 'delivered' : 'sending', errorMessage: null };
   }
 
   return {
-    accept({ request: { installId, toNumber }, idempotencyKey = randomUUID() }) {
-      const key = `${installId} ${idempotencyKey}`;
-      let job = jobs.find((earlier) => earlier.key === key);
-      if (!job)
-        jobs.push((job = { id: `f_${randomUUID()}`, key, toNumber, acceptedAt: Date.now() }));
-      return Promise.resolve({ serverJobId: job.id, status: report(job).status });
+    async accept(submission) {
+      const { request, fingerprint, idempotencyKey } = submission;
+      const { installId, toNumber } = request;
+      assertDiallable(toNumber);
+      await pdfWorkers.prepare(submission);
+
+      const id = newJobId();
+      const key = `${installId} ${idempotencyKey ?? id}`;
+      const job = jobsByKey.get(key) ?? { id, fingerprint, toNumber, acceptedAt: Date.now() };
+      assertSameFax(job, submission);
+      jobsByKey.set(key, job);
+      return { serverJobId: job.id, status: report(job).status };
     },
     report(serverJobId) {
-      const job = jobs.find(({ id }) => id === serverJobId);
+      const job = [...jobsByKey.values()].find(({ id }) => id === serverJobId);
       return Promise.resolve(job && report(job));
     },
+    checkHealth: () => Promise.resolve(),
+    close: () => Promise.resolve(),
   };
 }

@@ -1,12 +1,16 @@
 import { createApp } from '@flatleaf/server/app';
+import { openFaxService } from '@flatleaf/server/faxes/open';
 import { listen } from '@flatleaf/server/listen';
+import { createLog } from '@flatleaf/server/log';
 import { findPacks } from '@flatleaf/server/packs/shelf';
+import { DEFAULT_LIMITS } from '@flatleaf/server/settings';
 import express from 'express';
-import { pino } from 'pino';
 
 import { withControls } from './control-routes';
 import { DEFAULT_SWITCHES } from './controls';
 import { createFakeFaxes } from './fake-faxes';
+import { createSourcePdfWorkers, MIGRATIONS } from './from-source';
+import { createStandInLine } from './stand-in-line';
 
 interface BackendOptions {
   /** 0 takes a free one. */
@@ -22,15 +26,36 @@ export interface Backend {
 }
 
 /** The language packs and the two fax calls, for `npm run dev` and the tests. */
-export async function startBackend({ port, host = '127.0.0.1' }: BackendOptions): Promise<Backend> {
-  const log = pino({ level: 'warn' });
+export async function startBackend(options: BackendOptions): Promise<Backend> {
+  const { port, host = '127.0.0.1', databaseUrl } = options;
+  const log = createLog('error');
   const switches = { ...DEFAULT_SWITCHES };
-  const { faxes, routes } = withControls(createFakeFaxes(switches), switches);
+  const pdfWorkers = await createSourcePdfWorkers();
+  const service = databaseUrl
+    ? await openFaxService({
+        databaseUrl,
+        migrations: MIGRATIONS,
+        line: createStandInLine(switches),
+        pdfWorkers,
+        limits: DEFAULT_LIMITS,
+        log,
+        pollSeconds: 0.25,
+      })
+    : createFakeFaxes(switches, pdfWorkers);
+
+  const { faxes, routes } = withControls(service, switches);
   const packs = await findPacks(process.env.TESSDATA_PREFIX);
-  const { url, close } = await listen(
+  const listener = await listen(
     express().use(routes, createApp({ faxes, packs, log })),
     host,
     port,
   );
-  return { url, close: () => close(0) };
+  return {
+    url: listener.url,
+    async close() {
+      await listener.close(0);
+      await service.close();
+      pdfWorkers.close();
+    },
+  };
 }

@@ -2,11 +2,12 @@ import { FAXES_PATH } from '@flatleaf/contract/fax';
 import { PACKS_PATH } from '@flatleaf/contract/packs';
 import { REFUSAL_STATUS, type RefusalBody } from '@flatleaf/contract/refusal';
 import cors from 'cors';
-import express, { type ErrorRequestHandler, type Express } from 'express';
+import express, { type Express, type NextFunction, type Request, type Response } from 'express';
 import type { Logger } from 'pino';
 
 import { faxRoutes } from './faxes/routes';
 import type { FaxService } from './faxes/service';
+import { requestLog } from './log';
 import { packRoutes } from './packs/routes';
 import type { ShelvedPack } from './packs/shelf';
 import { Refusal } from './refusal';
@@ -21,8 +22,10 @@ export function createApp({ faxes, packs, log }: AppParts): Express {
   return express()
     .disable('x-powered-by')
     .disable('etag')
+    .use(requestLog(log))
     .use(cors({ exposedHeaders: 'Retry-After', maxAge: 7200 }))
-    .get('/health', (_request, response) => {
+    .get('/health', async (_request, response) => {
+      await faxes.checkHealth();
       response.json({ status: 'ok' });
     })
     .use(FAXES_PATH, faxRoutes(faxes))
@@ -30,17 +33,29 @@ export function createApp({ faxes, packs, log }: AppParts): Express {
     .use(() => {
       throw new Refusal('not-found', 'There is nothing at this address.');
     })
-    .use(answerFailure(log));
+    .use(answerFailure);
 }
 
-function answerFailure(log: Logger): ErrorRequestHandler {
-  return (error: unknown, _request, response, next) => {
-    if (response.headersSent) return next(error);
-    if (!(error instanceof Refusal)) log.error(error);
-    const { code, message } =
-      error instanceof Refusal ? error : new Refusal('unavailable', 'The server is not available.');
-    response
-      .status(REFUSAL_STATUS[code])
-      .json({ code, errorMessage: message } satisfies RefusalBody);
-  };
+function answerFailure(
+  error: Error,
+  _request: Request,
+  response: Response,
+  next: NextFunction,
+): void {
+  if (response.headersSent) return next(error);
+  const { code, message, retryAfterSeconds } = asRefusal(error);
+  // The request log picks this up.
+  if (code === 'unavailable') response.err = error;
+  if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
+  const body: RefusalBody = { code, errorMessage: message };
+  response.status(REFUSAL_STATUS[code]).type('json').json(body);
+}
+
+function asRefusal(error: Error): Refusal {
+  if (error instanceof Refusal) return error;
+  // Express gives a status to what it cannot read, such as a malformed path or range.
+  if ('status' in error && Number(error.status) < 500) {
+    return new Refusal('invalid-request', 'The server cannot read this request.');
+  }
+  return new Refusal('unavailable', 'The fax server is not available just now.');
 }

@@ -20,5 +20,7 @@ export function toE164(typed: string, country?: CountryCode): string | null {
     ? asDialled
     : parsePhoneNumberFromString(international, country);
   const number = parsed?.number ?? international;
-  return E164.test(number) ? number : null;
+  // With a trunk prefix too many, the server would read a number other than the one shown.
+  const isSettled = !parsed || parsePhoneNumberFromString(number)?.number === number;
+  return isSettled && E164.test(number) ? number : null;
 }

@@ -1,4 +1,5 @@
-import { writeFile, type FileHandle } from 'node:fs/promises';
+import { createHash, type Hash } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
 
 import { FAX_LIMITS } from '@flatleaf/contract/fax';
 import busboy from 'busboy';
@@ -13,11 +14,13 @@ const MAX_BODY_BYTES = LIMITS.fileSize + LIMITS.fields * LIMITS.fieldSize;
 const TOO_LARGE = `A fax can be at most ${FAX_LIMITS.bytes / 1e6} MB.`;
 const UNREADABLE = 'The upload is not a complete multipart form.';
 
-/** Streams a multipart request's one file into `upload` and returns its text fields. */
-export async function readForm(
-  request: Request,
-  upload: FileHandle,
-): Promise<Record<string, string>> {
+interface Form {
+  fields: Record<string, string>;
+  fileDigest: string;
+}
+
+/** Reads a multipart request, streaming its one file into a new file at `path`. */
+export async function readForm(request: Request, path: string): Promise<Form> {
   if (!request.is('multipart/form-data')) {
     throw new Refusal('not-multipart', 'Send the PDF and its fields as multipart/form-data.');
   }
@@ -26,6 +29,7 @@ export async function readForm(
   }
   const form = openForm(request);
   const fields = new Map<string, string>();
+  const hash = createHash('sha256');
   let written: Promise<void> | undefined;
 
   try {
@@ -38,7 +42,7 @@ export async function readForm(
       form.on('file', (_name, file) => {
         file.on('limit', () => reject(new Refusal('too-large', TOO_LARGE)));
         file.on('error', () => refuse(UNREADABLE));
-        written = writeFile(upload, file);
+        written = writeFile(path, hashed(file, hash), { flag: 'wx', mode: 0o600 });
         written.catch(reject);
       });
       form.on('filesLimit', () => refuse('Attach only one PDF.'));
@@ -53,11 +57,12 @@ export async function readForm(
     // Discard the rest, as most clients read no answer until they have sent everything.
     request.unpipe(form).resume();
     form.destroy();
+    await Promise.allSettled([written ?? Promise.resolve()]);
   }
 
   if (!written) throw new Refusal('invalid-request', 'Attach the PDF to fax.');
   await written;
-  return Object.fromEntries(fields);
+  return { fields: Object.fromEntries(fields), fileDigest: hash.digest('hex') };
 }
 
 function openForm({ headers }: Request): busboy.Busboy {
@@ -65,5 +70,12 @@ function openForm({ headers }: Request): busboy.Busboy {
     return busboy({ headers, limits: LIMITS });
   } catch {
     throw new Refusal('invalid-request', UNREADABLE);
+  }
+}
+
+async function* hashed(chunks: AsyncIterable<Buffer>, hash: Hash): AsyncIterable<Buffer> {
+  for await (const chunk of chunks) {
+    hash.update(chunk);
+    yield chunk;
   }
 }

@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import { faxRequestSchema, IDEMPOTENCY_HEADER, idempotencyKeySchema } from '@flatleaf/contract/fax';
 import { Router } from 'express';
 import type { z } from 'zod';
@@ -13,9 +15,11 @@ export function faxRoutes(faxes: FaxService): Router {
       const key = request.get(IDEMPOTENCY_HEADER);
       const idempotencyKey = key ? validated(idempotencyKeySchema, key) : undefined;
       const address = request.ip ?? '';
-      const receipt = await withScratchFile(async (upload) => {
-        const fields = validated(faxRequestSchema, await readForm(request, upload));
-        return faxes.accept({ request: fields, upload, idempotencyKey, address });
+      const receipt = await withScratchFile(async (path) => {
+        const { fields, fileDigest } = await readForm(request, path);
+        const fax = validated(faxRequestSchema, fields);
+        const fingerprint = hash('sha256', JSON.stringify([fax, fileDigest]));
+        return faxes.accept({ request: fax, path, fingerprint, idempotencyKey, address });
       });
       response.json(receipt);
     })

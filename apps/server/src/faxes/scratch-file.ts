@@ -1,18 +1,30 @@
 import { randomUUID } from 'node:crypto';
-import { open, unlink, type FileHandle } from 'node:fs/promises';
+import { readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-/** Lends a file that has no name, so that even a killed server leaves no document on its disk. */
+import { UPLOAD_TIMEOUT_MS } from '../listen';
+
+const PREFIX = 'flatleaf-upload';
+
+/** Lends a path for an upload, and removes the file afterwards. */
 export async function withScratchFile<Result>(
-  use: (file: FileHandle) => Promise<Result>,
+  use: (path: string) => Promise<Result>,
 ): Promise<Result> {
-  const path = join(tmpdir(), `flatleaf-${randomUUID()}`);
-  const file = await open(path, 'wx+', 0o600);
+  const path = join(tmpdir(), `${PREFIX}.${Date.now()}.${randomUUID()}`);
   try {
-    await unlink(path);
-    return await use(file);
+    return await use(path);
   } finally {
-    await file.close();
+    await rm(path, { force: true });
+  }
+}
+
+/** Removes what a killed instance left behind, sparing what a running one may be using. */
+export async function sweepScratchFiles(): Promise<void> {
+  for (const name of await readdir(tmpdir())) {
+    const [prefix, madeAt] = name.split('.');
+    if (prefix === PREFIX && Date.now() - Number(madeAt) > 2 * UPLOAD_TIMEOUT_MS) {
+      await rm(join(tmpdir(), name), { force: true });
+    }
   }
 }
