@@ -1,5 +1,5 @@
 import type { Bytes, EncodedImage } from '../model/bytes';
-import type { Box, Size } from '../model/plane';
+import type { Size } from '../model/plane';
 import type { ColourRaster } from './raster';
 
 export type Surface = OffscreenCanvasRenderingContext2D;
@@ -30,15 +30,11 @@ export function blankSurface(size: Size): Surface {
   return surface;
 }
 
-/** Draws a picture on white at the given size, or only a part of that drawing. */
-export function paint(
-  picture: CanvasImageSource,
-  { width, height }: Size,
-  part: Box = { x: 0, y: 0, w: width, h: height },
-): Surface {
-  const surface = blankSurface({ width: part.w, height: part.h });
+/** Draws a picture on white at the given size. */
+export function paint(picture: CanvasImageSource, size: Size): Surface {
+  const surface = blankSurface(size);
   surface.imageSmoothingQuality = 'medium';
-  surface.drawImage(picture, -part.x, -part.y, width, height);
+  surface.drawImage(picture, 0, 0, size.width, size.height);
   return surface;
 }
 

@@ -1,13 +1,14 @@
 import { clamp } from '../geometry/quad';
 import type { Size } from '../model/plane';
+import { greater } from './raster';
 
 /** A coarse map of a page: one number for each square cell of pixels. */
 export interface Grid extends Size {
   data: Float32Array;
 }
 
-export function createGrid({ width, height }: Size): Grid {
-  return { width, height, data: new Float32Array(width * height) };
+export function createGrid({ width, height }: Size, value = 0): Grid {
+  return { width, height, data: new Float32Array(width * height).fill(value) };
 }
 
 /** How many cells it takes to cover a size. */
@@ -22,18 +23,19 @@ export function mapGrid(grid: Grid, change: (value: number, index: number) => nu
   return result;
 }
 
-/** Combines each cell with its left and right neighbours, and swaps rows for columns. */
-function sweep({ width, height, data }: Grid, keep: 'most' | 'least' | 'mean'): Grid {
-  const result = createGrid({ width: height, height: width });
-  const to = result.data;
+/** The bits of numbers that are not negative sort as the numbers do, and flipped, the other way. */
+function extremeOfNine({ width, height, data }: Grid, flip: number): Grid {
+  const result = createGrid({ width, height });
+  const [from, to] = [new Int32Array(data.buffer), new Int32Array(result.data.buffer)];
   for (let y = 0; y < height; y++) {
-    let before = data[y * width];
-    let here = before;
-    for (let x = 0; x < width; x++) {
-      const after = x + 1 < width ? data[y * width + x + 1] : here;
-      if (keep === 'mean') to[x * height + y] = (before + here + after) * (1 / 3);
-      else if (keep === 'most') to[x * height + y] = Math.max(before, here, after);
-      else to[x * height + y] = Math.min(before, here, after);
+    const [up, down] = [y > 0 ? width : 0, y < height - 1 ? width : 0];
+    let before = 0;
+    let here = 0;
+    for (let x = 0, i = y * width; x < width; x++, i++) {
+      const after = greater(greater(from[i - up] ^ flip, from[i + down] ^ flip), from[i] ^ flip);
+      const pair = greater(here, after);
+      if (x > 0) to[i - 1] = greater(before, pair) ^ flip;
+      to[i] = pair ^ flip;
       before = here;
       here = after;
     }
@@ -41,16 +43,31 @@ function sweep({ width, height, data }: Grid, keep: 'most' | 'least' | 'mean'): 
   return result;
 }
 
-function repeatSweep(keep: 'most' | 'least' | 'mean'): (grid: Grid, radius: number) => Grid {
-  return (grid, radius) => {
-    for (let pass = 0; pass < 2 * radius; pass++) grid = sweep(grid, keep);
-    return grid;
-  };
+/** The highest value within the radius. No value may be negative. */
+export function dilate(grid: Grid, radius: number): Grid {
+  return radius === 0 ? grid : dilate(extremeOfNine(grid, 0), radius - 1);
 }
 
-export const dilate = repeatSweep('most');
-export const erode = repeatSweep('least');
-export const blur = repeatSweep('mean');
+export function erode(grid: Grid, radius: number): Grid {
+  return radius === 0 ? grid : erode(extremeOfNine(grid, 0x7fffffff), radius - 1);
+}
+
+/** The mean of each cell and its eight neighbours. */
+export function blur({ width, height, data }: Grid): Grid {
+  const result = createGrid({ width, height });
+  for (let y = 0, i = 0; y < height; y++) {
+    const [up, down] = [y > 0 ? width : 0, y < height - 1 ? width : 0];
+    let here = data[i - up] + data[i] + data[i + down];
+    let before = here;
+    for (let x = 1; x <= width; x++, i++) {
+      const after = x < width ? data[i + 1 - up] + data[i + 1] + data[i + 1 + down] : here;
+      result.data[i] = (before + here + after) / 9;
+      before = here;
+      here = after;
+    }
+  }
+  return result;
+}
 
 /** Fills dark details up to twice the radius wide, and leaves slopes and steps where they are. */
 export function close(grid: Grid, radius: number): Grid {
@@ -79,29 +96,29 @@ export function valueAt({ width, height, data }: Grid, column: number, row: numb
   );
 }
 
-/** A grid of half the size. Each cell is the mean of those of its four that are not NaN. */
-export function halve({ width, height, data }: Grid): Grid {
-  const sums = createGrid(inCells({ width, height }, 2));
-  const counts = new Uint8Array(sums.data.length);
+/** A grid of half the size, of weighted means. Where no cell has any weight, the mean is 0. */
+export function halve({ width, height, data }: Grid, weights?: Grid): Grid {
+  const result = createGrid(inCells({ width, height }, 2));
+  const [sums, totals] = [result.data, createGrid(result).data];
   for (let y = 0, i = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, i++) {
-      if (Number.isNaN(data[i])) continue;
-      const at = (y >> 1) * sums.width + (x >> 1);
-      sums.data[at] += data[i];
-      counts[at]++;
+    for (let x = 0, row = (y >> 1) * result.width; x < width; x++, i++) {
+      const weight = weights ? weights.data[i] : 1;
+      sums[row + (x >> 1)] += weight * data[i];
+      totals[row + (x >> 1)] += weight;
     }
   }
-  return mapGrid(sums, (sum, i) => sum / counts[i]);
+  for (let i = 0; i < sums.length; i++) sums[i] /= totals[i] || 1;
+  return result;
 }
 
-/** Replaces each NaN with a smooth blend of the numbers around it, however far away they are. */
-export function fillGaps(grid: Grid): Grid {
-  if (grid.data.length === 1) return grid;
-  const coarse = fillGaps(halve(grid));
+/** Keeps the cells where `known` is not zero, and blends them smoothly across all the others. */
+export function fillGaps(grid: Grid, known: Grid): Grid {
+  if (!known.data.includes(0) || grid.data.length === 1) return grid;
+  const coarse = fillGaps(halve(grid, known), halve(known));
   const data = grid.data.slice();
   for (let y = 0, i = 0; y < grid.height; y++) {
     for (let x = 0; x < grid.width; x++, i++) {
-      if (Number.isNaN(data[i])) data[i] = valueAt(coarse, x / 2 - 0.25, y / 2 - 0.25);
+      if (known.data[i] === 0) data[i] = valueAt(coarse, x / 2 - 0.25, y / 2 - 0.25);
     }
   }
   return { width: grid.width, height: grid.height, data };
@@ -122,32 +139,6 @@ export function spreadRow(grid: Grid, cell: number, y: number, row: Int32Array):
     for (; x < end; x++, value = (value + step) | 0) row[x] = value >> 8;
     value = next;
   }
-}
-
-/** The indexes of each patch of non-zero cells that touch side by side. */
-export function patchesOf({ width, data }: Grid): Int32Array[] {
-  const waiting = data.slice();
-  const queue = new Int32Array(data.length);
-  const patches: Int32Array[] = [];
-  let end = 0;
-  const visit = (i: number): void => {
-    if (waiting[i] === 0) return;
-    waiting[i] = 0;
-    queue[end++] = i;
-  };
-  for (let seed = 0; seed < data.length; seed++) {
-    const start = end;
-    visit(seed);
-    for (let next = start; next < end; next++) {
-      const i = queue[next];
-      if (i % width > 0) visit(i - 1);
-      if (i % width < width - 1) visit(i + 1);
-      if (i >= width) visit(i - width);
-      if (i + width < data.length) visit(i + width);
-    }
-    if (end > start) patches.push(queue.subarray(start, end));
-  }
-  return patches;
 }
 
 /** A grid so many times smaller, holding the highest value of each block. */

@@ -36,14 +36,20 @@ export function pixelsOf({ data }: ColourRaster): Int32Array {
 
 export const OPAQUE = 0xff << 24;
 
+/** (77 red + 150 green + 29 blue) / 256, with one multiplication for red and blue together. */
 export function luminance(pixel: number): number {
-  return (77 * (pixel & 255) + 150 * ((pixel >> 8) & 255) + 29 * ((pixel >> 16) & 255)) >> 8;
+  return (
+    (Math.imul(pixel & 0xff00ff, (77 << 16) | 29) + Math.imul(pixel & 0xff00, 150 << 8)) >>> 24
+  );
+}
+
+export function fillWithGrey(levels: Uint8Array, pixels: Int32Array): void {
+  for (let i = 0; i < pixels.length; i++) levels[i] = luminance(pixels[i]);
 }
 
 export function toGrey(colour: ColourRaster): GreyRaster {
   const grey = createGrey(colour);
-  const [from, to] = [pixelsOf(colour), grey.data];
-  for (let i = 0; i < to.length; i++) to[i] = luminance(from[i]);
+  fillWithGrey(grey.data, pixelsOf(colour));
   return grey;
 }
 

@@ -21,7 +21,7 @@ const MARGIN = 0.001;
  * pixel at index `origin`, so that they fit in 32 bits however large the source is.
  */
 type SpanFiller<Pixels> = (
-  from: Pixels,
+  from: DataView,
   stride: number,
   origin: number,
   x: number,
@@ -33,44 +33,50 @@ type SpanFiller<Pixels> = (
   end: number,
 ) => void;
 
+/** The low byte of each half of a number. In a colour pixel those are red and blue. */
+const HALVES = 0xff00ff;
+
+/** 256 times the point that lies `share` 256ths of the way from `a` to `b`. */
+function blend(a: number, b: number, share: number): number {
+  return ((a << 8) + Math.imul(b - a, share)) | 0;
+}
+
 const fillGrey: SpanFiller<Uint8Array> = (from, stride, origin, x, y, dx, dy, to, start, end) => {
   for (let i = start; i < end; i++, x = (x + dx) | 0, y = (y + dy) | 0) {
     const at = (origin + Math.imul(y >> 16, stride) + (x >> 16)) | 0;
-    const across = (x >> 8) & 255;
-    const a = from[at];
-    const c = from[(at + stride) | 0];
-    const above = ((a << 8) + Math.imul(from[(at + 1) | 0] - a, across)) | 0;
-    const below = ((c << 8) + Math.imul(from[(at + stride + 1) | 0] - c, across)) | 0;
-    to[i] = ((above << 8) + Math.imul(below - above, (y >> 8) & 255) + 0x8000) >> 16;
+    // The rows above and below lie in the two halves of a number, and share one multiplication.
+    const square = from.getUint16(at, true) | (from.getUint16((at + stride) | 0, true) << 16);
+    const rows = blend(square & HALVES, (square >> 8) & HALVES, (x >> 8) & 255);
+    to[i] = (blend(rows & 0xffff, rows >>> 16, (y >> 8) & 255) + 0x8000) >> 16;
   }
 };
 
-/** Red and blue lie far enough apart in a pixel to share one multiplication. */
 function mix(a: number, b: number, share: number): number {
-  const redBlue = Math.imul(a & 0xff00ff, 256 - share) + Math.imul(b & 0xff00ff, share) + 0x800080;
-  const green = Math.imul(a & 0xff00, 256 - share) + Math.imul(b & 0xff00, share) + 0x8000;
-  return ((redBlue >> 8) & 0xff00ff) | ((green >> 8) & 0xff00);
+  const redBlue = blend(a & HALVES, b & HALVES, share) + 0x800080;
+  const green = blend(a & 0xff00, b & 0xff00, share) + 0x8000;
+  return ((redBlue >> 8) & HALVES) | ((green >> 8) & 0xff00);
 }
 
 const fillColour: SpanFiller<Int32Array> = (from, stride, origin, x, y, dx, dy, to, start, end) => {
   for (let i = start; i < end; i++, x = (x + dx) | 0, y = (y + dy) | 0) {
-    const at = (origin + Math.imul(y >> 16, stride) + (x >> 16)) | 0;
+    const at = (origin + Math.imul(y >> 16, stride) + (x >> 16)) << 2;
+    const under = (at + (stride << 2)) | 0;
     const across = (x >> 8) & 255;
-    const above = mix(from[at], from[(at + 1) | 0], across);
-    const below = mix(from[(at + stride) | 0], from[(at + stride + 1) | 0], across);
+    const above = mix(from.getInt32(at, true), from.getInt32((at + 4) | 0, true), across);
+    const below = mix(from.getInt32(under, true), from.getInt32((under + 4) | 0, true), across);
     to[i] = OPAQUE | mix(above, below, (y >> 8) & 255);
   }
 };
 
 function warp<Pixels>(
-  from: Pixels,
-  source: Size,
+  source: GreyRaster | ColourRaster,
   outline: Quad,
   to: Pixels,
   { width, height }: Size,
   fill: SpanFiller<Pixels>,
 ): void {
   const [a, b, c, d, e, f, g, h] = squareToQuad(outline);
+  const from = new DataView(source.data.buffer, source.data.byteOffset);
   const stride = source.width;
   // Samples stop just short of the last row and column, so that each has four neighbours.
   const [lastX, lastY] = [source.width - 1 - MARGIN, source.height - 1 - MARGIN];
@@ -127,12 +133,12 @@ function warp<Pixels>(
 /** Stretches an outline, in pixels of `source`, over a raster. Past its edge, the edge repeats. */
 export function warpColour(source: ColourRaster, outline: Quad, size: Size): ColourRaster {
   const result = createColour(size);
-  warp(pixelsOf(source), source, outline, pixelsOf(result), size, fillColour);
+  warp(source, outline, pixelsOf(result), size, fillColour);
   return result;
 }
 
 export function warpGrey(source: GreyRaster, outline: Quad, size: Size): GreyRaster {
   const result = createGrey(size);
-  warp(source.data, source, outline, result.data, size, fillGrey);
+  warp(source, outline, result.data, size, fillGrey);
   return result;
 }

@@ -10,6 +10,22 @@ import { chooseThresholds } from './thresholds';
 const CENTRE_WEIGHT = 5;
 const HALF_OF_WINDOW = (CENTRE_WEIGHT + 8) >> 1;
 
+/** A one in each of the three 10-bit fields that hold a column of the window. */
+const FIELDS = 0x100401;
+
+function columnAt(data: Uint8Array, above: number, here: number, below: number, x: number): number {
+  return data[above + x] | (data[here + x] << 10) | (data[below + x] << 20);
+}
+
+/** 1 or 0. A median is under a threshold exactly when most of its window is, so none is sorted. */
+function isMedianUnder(before: number, middle: number, after: number, threshold: number): number {
+  const limit = Math.imul(threshold + 511, FIELDS);
+  const own = ((limit - middle) >> 9) & FIELDS;
+  const rows = own + (((limit - before) >> 9) & FIELDS) + (((limit - after) >> 9) & FIELDS);
+  const under = ((Math.imul(rows, FIELDS) >> 20) & 15) + (CENTRE_WEIGHT - 1) * ((own >> 10) & 1);
+  return (HALF_OF_WINDOW - under) >>> 31;
+}
+
 /** Takes the median around each pixel between four cells, and compares it with their threshold. */
 function binariseBlock(
   { width, height, data }: GreyRaster,
@@ -31,22 +47,13 @@ function binariseBlock(
     const above = y > 0 ? here - width : here;
     const below = y < height - 1 ? here + width : here;
     let ink = 0;
+    let before = columnAt(data, above, here, below, Math.max(left - 1, 0));
+    let middle = columnAt(data, above, here, below, left);
     for (let x = left, exact = (first * 256) | 0; x < right; x++, exact = (exact + step) | 0) {
-      const threshold = exact >> 8;
-      const before = x > 0 ? x - 1 : x;
-      const after = x < width - 1 ? x + 1 : x;
-      // The median is under the threshold exactly when most of its window is, so none is sorted.
-      const under =
-        ((data[above + before] - threshold) >>> 31) +
-        ((data[above + x] - threshold) >>> 31) +
-        ((data[above + after] - threshold) >>> 31) +
-        ((data[here + before] - threshold) >>> 31) +
-        ((data[here + x] - threshold) >>> 31) * CENTRE_WEIGHT +
-        ((data[here + after] - threshold) >>> 31) +
-        ((data[below + before] - threshold) >>> 31) +
-        ((data[below + x] - threshold) >>> 31) +
-        ((data[below + after] - threshold) >>> 31);
-      ink |= ((HALF_OF_WINDOW - under) >> 31) & (128 >> (x & 7));
+      const after = columnAt(data, above, here, below, x < width - 1 ? x + 1 : x);
+      ink |= isMedianUnder(before, middle, after, exact >> 8) << (~x & 7);
+      before = middle;
+      middle = after;
     }
     bits[y * stride + column] = ~ink;
   }

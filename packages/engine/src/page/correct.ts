@@ -1,15 +1,14 @@
 import { boundingBox, clamp, FULL_FRAME, mapQuad, scaleQuad } from '../geometry/quad';
-import { paint, readPixels } from '../image/codec';
+import { readColour, readGrey } from '../image/read';
 import {
   type ColourRaster,
   type GreyRaster,
   longEdgeOf,
   luminance,
   pixelsOf,
-  toGrey,
 } from '../image/raster';
 import { warpColour, warpGrey } from '../image/warp';
-import type { Quad, Size } from '../model/plane';
+import type { Box, Quad, Size } from '../model/plane';
 import type { Photo } from './layout';
 import { naturalSize } from './proportions';
 import { removeSlivers } from './slivers';
@@ -17,27 +16,28 @@ import { removeSlivers } from './slivers';
 /** Sampling can shrink by this much before thin lines flicker. */
 const SAFE_SHRINK = 1.25;
 
-/** The part of the photo that the outline covers, shrunk first if sampling alone would alias. */
-function readOutline(
+/** Reads only the part of the photo that the outline covers, and stretches it over `size`. */
+function straighten<Raster>(
   { bitmap, corners }: Photo,
   size: Size,
-): { source: ColourRaster; outline: Quad } {
-  const shrink = longEdgeOf(naturalSize(bitmap, corners)) / longEdgeOf(size);
-  const scale = shrink > SAFE_SHRINK ? 1 / shrink : 1;
-  const whole = {
-    width: Math.ceil(bitmap.width * scale),
-    height: Math.ceil(bitmap.height * scale),
-  };
-  const outline = scaleQuad(corners, whole);
+  read: (picture: ImageBitmap, part: Box, size: Size) => Raster,
+  warp: (source: Raster, outline: Quad, size: Size) => Raster,
+): Raster {
+  const outline = scaleQuad(corners, bitmap);
   const bounds = boundingBox(outline);
-  const x = clamp(Math.floor(bounds.x) - 1, 0, whole.width - 1);
-  const y = clamp(Math.floor(bounds.y) - 1, 0, whole.height - 1);
-  const w = Math.min(Math.ceil(bounds.w) + 3, whole.width - x);
-  const h = Math.min(Math.ceil(bounds.h) + 3, whole.height - y);
-  return {
-    source: readPixels(paint(bitmap, whole, { x, y, w, h })),
-    outline: mapQuad(outline, (corner) => ({ x: corner.x - x, y: corner.y - y })),
-  };
+  const x = clamp(Math.floor(bounds.x) - 1, 0, bitmap.width - 1);
+  const y = clamp(Math.floor(bounds.y) - 1, 0, bitmap.height - 1);
+  const w = Math.min(Math.ceil(bounds.w) + 3, bitmap.width - x);
+  const h = Math.min(Math.ceil(bounds.h) + 3, bitmap.height - y);
+
+  const excess = longEdgeOf(naturalSize(bitmap, corners)) / longEdgeOf(size);
+  const shrink = excess > SAFE_SHRINK ? excess : 1;
+  const [width, height] = [w, h].map((side) => Math.max(1, Math.round(side / shrink)));
+  return warp(
+    read(bitmap, { x, y, w, h }, { width, height }),
+    mapQuad(outline, (p) => ({ x: ((p.x - x) * width) / w, y: ((p.y - y) * height) / h })),
+    size,
+  );
 }
 
 /** A full frame, whichever way it is turned, has no desk around it. */
@@ -49,21 +49,18 @@ function isCropped(corners: Quad): boolean {
 
 /** The paper in a photo, as if seen from straight above. */
 export function correctColour(photo: Photo, size: Size): ColourRaster {
-  const { source, outline } = readOutline(photo, size);
-  const page = warpColour(source, outline, size);
+  const page = cropOnly(photo, size);
   if (isCropped(photo.corners)) removeSlivers(pixelsOf(page), page, luminance);
   return page;
 }
 
 export function correctGrey(photo: Photo, size: Size): GreyRaster {
-  const { source, outline } = readOutline(photo, size);
-  const page = warpGrey(toGrey(source), outline, size);
+  const page = straighten(photo, size, readGrey, warpGrey);
   if (isCropped(photo.corners)) removeSlivers(page.data, page, Number);
   return page;
 }
 
 /** The same with no pixel cleaned. */
 export function cropOnly(photo: Photo, size: Size): ColourRaster {
-  const { source, outline } = readOutline(photo, size);
-  return warpColour(source, outline, size);
+  return straighten(photo, size, readColour, warpColour);
 }

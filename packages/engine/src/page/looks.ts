@@ -16,13 +16,14 @@ import { correctColour, correctGrey, cropOnly } from './correct';
 import type { Layout } from './layout';
 import { evenColours } from './lighting';
 import { CARD } from './proportions';
+import { sharpen } from './sharpen';
 import { stampBits } from './stamp';
 
 /** Each may change the page that it is given. */
 export const FILTERS: Record<Look, (page: ColourRaster) => ColourRaster> = {
   untouched: (page) => page,
-  color: (page) => evenColours(page, { white: 0.99, black: 0.1, gamma: 1.15 }),
-  enhanced: (page) => evenColours(page, { white: 0.95, black: 0.25, gamma: 1.45 }),
+  color: (page) => evenColours(page, { white: 0.98, black: 0.15, gamma: 1.15 }),
+  enhanced: (page) => sharpen(evenColours(page, { white: 0.96, black: 0.25, gamma: 1.4 })),
   grayscale: (page) => toColour(toGrey(evenColours(page, { white: 0.96, black: 0.2, gamma: 1.3 }))),
   bw: (page) => toColour(unpackBits(binarise(toGrey(page)))),
 };

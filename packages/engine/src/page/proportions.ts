@@ -6,7 +6,7 @@ import type { Quad, Size } from '../model/plane';
 /** An ID card in millimetres, by ISO/IEC 7810. */
 export const CARD: Size = { width: 85.6, height: 54 };
 
-const STANDARD_RATIOS = [PAPERS.a4, PAPERS.letter, CARD].flatMap(({ width, height }) => [
+export const STANDARD_RATIOS = [PAPERS.a4, PAPERS.letter, CARD].flatMap(({ width, height }) => [
   width / height,
   height / width,
 ]);
@@ -14,18 +14,19 @@ const STANDARD_RATIOS = [PAPERS.a4, PAPERS.letter, CARD].flatMap(({ width, heigh
 const SNAP = 0.018;
 
 /** A phone's main camera, in long edges of its picture: 26 mm on film. */
-const USUAL_FOCAL_LENGTH = 0.76;
+export const USUAL_FOCAL_LENGTH = 0.76;
 /** How far lenses stray from that, as a logarithm. */
 const LENS_SPREAD = 0.2;
 /** How far corners stray from the truth, in long edges of the picture. */
 const CORNER_SPREAD = 0.001;
 
 /** The cosine of the angle between the page's sides, and their ratio, if the lens was this one. */
-function shapeSeen(
+export function shapeSeen(
   [a, b, , d, e, , g, h]: Homography,
   focal: number,
 ): { skew: number; ratio: number } {
-  const [across, down] = [Math.hypot(a, d, g * focal), Math.hypot(b, e, h * focal)];
+  const across = Math.sqrt(a * a + d * d + (g * focal) ** 2);
+  const down = Math.sqrt(b * b + e * e + (h * focal) ** 2);
   return { skew: (a * b + d * e + g * h * focal ** 2) / (across * down), ratio: across / down };
 }
 

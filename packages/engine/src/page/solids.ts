@@ -1,0 +1,53 @@
+import { close, dilate, erode, type Grid, halve, mapGrid, quantile } from '../image/grid';
+import { type Patch, patchesOf } from '../image/patches';
+import { estimateWhite } from './paper';
+import type { Survey } from './survey';
+
+// Shares of white. Under the first an area is always ink. Under the second it is, unless it carries
+// darker print. Under the third it is only if it carries lighter print.
+const BLACK = 0.15;
+const DARK = 0.6;
+const TINTED = 0.82;
+
+/** In cells. Anything smaller is a stroke. */
+const SMALLEST_AREA = 9;
+
+/** Thresholds that fill large dark areas and keep light print on them, at half the survey's size. */
+export function solidThresholds(cells: Survey): Grid {
+  const [mean, slopes] = [halve(cells.mean), halve(cells.steepest).data];
+  const edges = halve(cells.edge, cells.steepest).data;
+  const [{ data: white }] = estimateWhite([mean]);
+  const shades = mapGrid(mean, (level, i) => level / white[i]);
+  const thresholds = mapGrid(mean, (_, i) => BLACK * white[i]);
+
+  /** Fills the patch up to the level of its edges, if nearly all of them lead to something lighter. */
+  const fill = (patch: Patch, witnesses: Patch): void => {
+    if (witnesses.length < SMALLEST_AREA) return;
+    const body = quantile(
+      Float32Array.from(patch, (i) => shades.data[i]),
+      0.5,
+    );
+    let [lighter, darker, sum] = [0, 0, 0];
+    for (const i of witnesses) {
+      const level = edges[i] / white[i];
+      const weight = slopes[i] ** 2;
+      if (level < 0.9 * body) darker += weight;
+      if (level < 1.1 * body) continue;
+      lighter += weight;
+      sum += weight * level;
+    }
+    if (lighter > 8 * darker)
+      for (const i of patch) thresholds.data[i] = Math.max(BLACK, sum / lighter) * white[i];
+  };
+
+  const tinted = mapGrid(shades, (shade) => +(shade < TINTED));
+  const inside = erode(close(tinted, 1), 2).data;
+  for (const patch of patchesOf(tinted)) {
+    fill(
+      patch,
+      patch.filter((i) => inside[i] > 0 && slopes[i] > 0.05 * white[i]),
+    );
+  }
+  for (const patch of patchesOf(mapGrid(shades, (shade) => +(shade < DARK)))) fill(patch, patch);
+  return dilate(thresholds, 1);
+}
