@@ -2,9 +2,9 @@ import { BiometricError, type Biometrics } from '@flatleaf/mobile/lib/platform/b
 import { duringSystemScreen } from '@flatleaf/mobile/lib/platform/presence';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { switches } from './switches';
+import { switches, type Switches } from './switches';
 
-const PROMPT_MS = 600;
+const PROMPT_MS = 300;
 
 /** How many prompts have been shown, for tests to read. */
 const PROMPTS_KEY = 'dev.biometricPrompts';
@@ -12,14 +12,19 @@ const PROMPTS_KEY = 'dev.biometricPrompts';
 const keyOf = (name: string): string => `dev.guarded.${name}`;
 const isPresent = async (): Promise<boolean> => (await switches.read()).biometrics !== 'none';
 
+async function answer(): Promise<Switches['biometrics']> {
+  await new Promise((resolve) => setTimeout(resolve, PROMPT_MS));
+  const { biometrics } = await switches.read();
+  return biometrics === 'waiting' ? answer() : biometrics;
+}
+
 function prompt(): Promise<void> {
   return duringSystemScreen(async () => {
     await AsyncStorage.setItem(
       PROMPTS_KEY,
       String(Number(await AsyncStorage.getItem(PROMPTS_KEY)) + 1),
     );
-    await new Promise((resolve) => setTimeout(resolve, PROMPT_MS));
-    const { biometrics } = await switches.read();
+    const biometrics = await answer();
     if (biometrics === 'cancelled' || biometrics === 'lockedOut')
       throw new BiometricError(biometrics);
   });

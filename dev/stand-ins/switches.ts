@@ -7,7 +7,10 @@ const switchesSchema = z.object({
   billing: z
     .enum(['instant', 'slow', 'cancelled', 'refused', 'pending', 'unreachable'])
     .catch('instant'),
-  biometrics: z.enum(['none', 'pass', 'cancelled', 'lockedOut', 'changed']).catch('none'),
+  /** `waiting` keeps a prompt up until the switch moves on. */
+  biometrics: z
+    .enum(['none', 'pass', 'waiting', 'cancelled', 'lockedOut', 'changed'])
+    .catch('none'),
   /** `auto` takes the machine's camera if it has one, and otherwise the sample camera. */
   camera: z.enum(['auto', 'device', 'sample']).catch('auto'),
   /** `phone` samples the camera only every 700 ms, as stills on a phone do. */

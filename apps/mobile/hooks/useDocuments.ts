@@ -1,4 +1,5 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useId } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import type { Listing } from '../lib/features/documents/catalogue';
@@ -20,11 +21,17 @@ export function useDocumentDetails(id: string): UseQueryResult<DocumentDetails> 
   });
 }
 
-/** Null while the document is locked. Its pages leave memory with the last screen that shows them. */
+/** Null while the document is locked. Each screen reads its own copy, which leaves memory with it. */
 export function useDocument(id: string): UseQueryResult<ScanDocument | null> {
   const { library } = useServices();
+  const client = useQueryClient();
+  const reader = useId();
+  useEffect(
+    () => () => client.removeQueries({ queryKey: ['document', id, reader] }),
+    [client, id, reader],
+  );
   return useQuery({
-    queryKey: ['document', id, 'pages'],
+    queryKey: ['document', id, reader],
     queryFn: () =>
       library
         .open(id)

@@ -23,7 +23,7 @@ export const protection = {
   done: { lock: 'Document locked', change: 'Password changed', remove: 'Password removed' },
 
   unlockTitle: 'Unlock',
-  lockedDocument: 'This document is locked. Enter its password to open it.',
+  lockedDocument: 'Enter its password to open it.',
   unlock: 'Unlock',
   useBiometrics: 'Use biometrics',
   biometricPrompt: 'Unlock your document',
