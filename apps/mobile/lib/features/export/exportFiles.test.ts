@@ -20,7 +20,7 @@ const engine = {
 async function add(name, _, fill) {
   const pieces = [name];
   await fill((piece) => pieces.push(piece));
-  return pieces;
+  return { pieces };
 }
 
 let device;
@@ -35,9 +35,13 @@ async function excerptOf(pages, extra = {}) {
   return { door, scan: await door.load(), title: 'Bill', indices, password: null, ...extra };
 }
 
-function run(product, excerpts, watch = {}) {
+async function run(product, excerpts, watch = {}) {
   const order = { product, excerpts, paper: 'a4', estimatedBytes: 1000 };
-  return writeExport({ engine, library }, order, add, { onPagesDone: vi.fn(), ...watch });
+  const files = await writeExport({ engine, library }, order, add, {
+    onPagesDone: vi.fn(),
+    ...watch,
+  });
+  return files.map(({ pieces }) => pieces);
 }
 
 test('several documents give a PDF each, under their own passwords, but one print', async () => {
