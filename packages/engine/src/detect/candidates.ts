@@ -1,120 +1,178 @@
-import { FULL_FRAME, isConvex, polygonArea, scaleQuad } from '../geometry/quad';
-import type { Quad } from '../model/plane';
-import { findEdges } from './edges';
-import { crossing, lineThrough, pointOn, type Line } from './line';
-import type { Scene } from './scene';
-import { joinStrokes, traceStrokes } from './strokes';
-import { Support } from './support';
+import { squareToQuad } from '../geometry/homography';
+import { isConvex, mapQuad, polygonArea } from '../geometry/quad';
+import { longEdgeOf } from '../image/raster';
+import type { Point, Quad, Size } from '../model/plane';
+import { shapeSeen, USUAL_FOCAL_LENGTH } from '../page/proportions';
+import type { Evidence } from './evidence';
+import { crossing, offsetFrom, pointOn } from './line';
+import { KEY_SPOTS } from './print';
+import type { Rail } from './rail';
 
+/** The stretch of a rail between two corners. */
 export interface Side {
-  edge: number;
-  step: number;
-  overrun: number;
-  ends: number;
-  length: number;
-  frame: boolean;
+  rail: Rail;
+  from: number;
+  to: number;
 }
+
 export interface Candidate {
   corners: Quad;
+  /** Each runs from the corner of the same index to the next. */
   sides: Side[];
+  /** The shape of the real thing that would look like this. */
+  shape: ReturnType<typeof shapeSeen>;
   promise: number;
 }
 
-export const P = { lines: 40, keep: 60 };
+const SHORTLIST = 60;
+const SHORTEST_SIDE = 24;
+const FAINTEST_SIDE = 0.15;
+/** In shares of the picture: the least area, and how far a corner may lie out of view. */
+const SMALLEST_AREA = 0.04;
+const OVERHANG = 0.2;
+/** The cosine of the sharpest corner. */
+const SHARPEST_CORNER = 0.75;
 
-export function proposeOutlines(scene: Scene): Candidate[] {
-  const { width, height } = scene;
-  const steps = findEdges(scene.bare, scene);
-  const fine = findEdges([scene.grey], scene);
-  const found = joinStrokes([...traceStrokes(steps, 1), ...traceStrokes(fine, 0.2)], P.lines);
-  const frame = scaleQuad(FULL_FRAME, scene);
-  const lines: Line[] = [
-    ...found,
-    ...frame.map((corner, i) => lineThrough(corner, frame[(i + 1) % 4])),
-  ];
-  const any = found.map((line) => new Support(line, [steps, fine]));
-  const step = found.map((line) => new Support(line, [steps]));
-  const n = lines.length;
-  const at = lines.map((a) => lines.map((b) => crossing(a, b)));
-  const points = lines.map((a, i) =>
-    lines.map((b, j) => {
-      const p = pointOn(a, at[i][j]);
-      const ok =
-        Math.abs(a.dx * b.dx + a.dy * b.dy) < 0.75 &&
-        p.x > -0.2 * width &&
-        p.x < 1.2 * width &&
-        p.y > -0.2 * height &&
-        p.y < 1.2 * height;
-      return ok ? p : null;
-    }),
-  );
-  const meets = points.map((row) => row.flatMap((p, j) => (p ? [j] : [])));
-  const side = (i: number, a: number, b: number): Side => {
-    const from = Math.min(at[i][a], at[i][b]),
-      to = Math.max(at[i][a], at[i][b]);
-    if (i >= found.length)
-      return { edge: 0, step: 0, overrun: 0, ends: 0, length: to - from, frame: true };
-    const s = any[i];
-    return {
-      edge: s.between(from, to),
-      step: step[i].between(from, to),
-      overrun: (s.between(from - 19, from - 3) + s.between(to + 3, to + 19)) / 2,
-      ends: (s.between(from + 2, from + 14) + s.between(to - 14, to - 2)) / 2,
-      length: to - from,
-      frame: false,
-    };
-  };
-  const worth = new Float32Array(n * n * n).fill(-9);
-  for (let i = 0; i < n; i++)
-    for (const a of meets[i])
-      for (const b of meets[i]) {
-        if (at[i][b] - at[i][a] < 24) continue;
-        const s = side(i, a, b);
-        if (s.frame || s.edge > 0.15)
-          worth[(i * n + a) * n + b] = worth[(i * n + b) * n + a] = s.frame
-            ? 0.25
-            : (s.edge + s.step) / 2 - 0.35 * s.overrun;
+/** A candidate's promise is up to 1 for each side, adjusted by these. */
+const WORTH = { border: 0.25, overrun: -0.35, print: 1.5, skew: -2.5 };
+const LEAST_PROMISE = 1;
+
+/** How strongly the edge runs on past the side's corners, where a page's edge would stop. */
+export function overrun(rail: Rail, from: number, to: number): number {
+  const [low, high] = [Math.min(from, to), Math.max(from, to)];
+  return (rail.edge(low - 19, low - 3) + rail.edge(high + 3, high + 19)) / 2;
+}
+
+function worthOfSide(rail: Rail, from: number, to: number): number {
+  if (to - from < SHORTEST_SIDE) return -Infinity;
+  if (rail.isBorder) return WORTH.border;
+  const edge = rail.edge(from, to);
+  if (edge < FAINTEST_SIDE) return -Infinity;
+  return (edge + rail.step(from, to)) / 2 + WORTH.overrun * overrun(rail, from, to);
+}
+
+function formCorner({ line: a }: Rail, { line: b }: Rail, { width, height }: Size): boolean {
+  if (Math.abs(a.dx * b.dx + a.dy * b.dy) > SHARPEST_CORNER) return false;
+  const { x, y } = pointOn(a, crossing(a, b));
+  return Math.max(Math.abs(x / width - 0.5), Math.abs(y / height - 0.5)) < 0.5 + OVERHANG;
+}
+
+/** The rails and where they meet, tabulated so that four of them are judged in a few look-ups. */
+class Network {
+  /** For each rail, those that it forms a corner with. */
+  readonly meets: number[][];
+  private readonly along: number[][];
+  private readonly worths: Float32Array;
+  /** For each rail, a bit for each key spot of print on its right. */
+  private readonly printOnRight: number[];
+
+  constructor(private readonly evidence: Evidence) {
+    const { rails, scene, keyPrint } = evidence;
+    this.meets = rails.map((a) => [...rails.keys()].filter((b) => formCorner(a, rails[b], scene)));
+    this.along = rails.map((a) => rails.map((b) => crossing(a.line, b.line)));
+    this.printOnRight = rails.map(({ line }) =>
+      keyPrint.reduce((bits, spot, i) => (offsetFrom(line, spot) > 0 ? bits | (1 << i) : bits), 0),
+    );
+    this.worths = new Float32Array(rails.length ** 3).fill(-Infinity);
+    for (const rail of rails.keys()) this.tabulate(rail);
+  }
+
+  /** The worth of the side that two rails cut out of a third. */
+  worth(before: number, rail: number, after: number): number {
+    return this.worths[this.place(before, rail, after)];
+  }
+
+  /** The share of the key print between two opposite rails and between the other two. */
+  printInside(a: number, b: number, c: number, d: number): number {
+    const [near, far] = [this.corner(a, b), this.corner(c, d)];
+    let bits =
+      this.facing(a, far) & this.facing(b, far) & this.facing(c, near) & this.facing(d, near);
+    let count = 0;
+    for (let spot = 0; spot < this.evidence.keyPrint.length; spot++, bits >>= 1) count += bits & 1;
+    return count / KEY_SPOTS;
+  }
+
+  corners([a, b, c, d]: number[]): Quad {
+    return [this.corner(a, d), this.corner(b, a), this.corner(c, b), this.corner(d, c)];
+  }
+
+  sides(loop: number[]): Side[] {
+    return loop.map((rail, i) => ({
+      rail: this.evidence.rails[rail],
+      from: this.along[rail][loop[(i + 3) % 4]],
+      to: this.along[rail][loop[(i + 1) % 4]],
+    }));
+  }
+
+  private corner(a: number, b: number): Point {
+    return pointOn(this.evidence.rails[a].line, this.along[a][b]);
+  }
+
+  /** The key print on the same side of a rail as a point. */
+  private facing(rail: number, point: Point): number {
+    const right = this.printOnRight[rail];
+    return offsetFrom(this.evidence.rails[rail].line, point) > 0 ? right : ~right;
+  }
+
+  private place(before: number, rail: number, after: number): number {
+    return (rail * this.meets.length + before) * this.meets.length + after;
+  }
+
+  private tabulate(rail: number): void {
+    const along = this.along[rail];
+    for (const a of this.meets[rail]) {
+      for (const b of this.meets[rail]) {
+        if (along[a] > along[b]) continue;
+        const worth = worthOfSide(this.evidence.rails[rail], along[a], along[b]);
+        this.worths[this.place(a, rail, b)] = this.worths[this.place(b, rail, a)] = worth;
       }
-  let all: { corners: Quad; ids: number[]; promise: number }[] = [];
-  let floor = 1;
-  const trim = (): void => {
-    all = all.sort((p, q) => q.promise - p.promise).slice(0, P.keep);
-  };
-  for (let a = 0; a < found.length; a++)
-    for (const b of meets[a])
-      if (b > a)
-        for (const d of meets[a]) {
-          const wa = worth[(a * n + b) * n + d];
-          if (d <= b || wa < -1) continue;
-          for (const c of meets[b]) {
-            if (c <= a) continue;
-            const wb = worth[(b * n + a) * n + c],
-              wd = worth[(d * n + a) * n + c];
-            if (wb < -1 || wd < -1) continue;
-            const wc = worth[(c * n + b) * n + d];
-            const sum = wa + wb + wc + wd;
-            if (sum + 1.5 < floor) continue;
-            const corners = [points[a][b], points[b][c], points[c][d], points[d][a]] as Quad;
-            const area = polygonArea(corners) / (width * height);
-            const promise = sum + 1.5 * Math.sqrt(Math.min(0.5, area));
-            if (area < 0.04 || promise < floor) continue;
-            let ids = [b, c, d, a];
-            if (!isConvex(corners)) {
-              corners.reverse();
-              ids = [d, c, b, a];
-              if (!isConvex(corners)) continue;
-            }
-            all.push({ corners, ids, promise });
-            if (all.length > P.keep * 2) {
-              trim();
-              floor = all[P.keep - 1].promise;
-            }
-          }
-        }
-  trim();
-  return all.map(({ corners, ids, promise }) => ({
-    corners,
-    promise,
-    sides: ids.map((i, k) => side(i, ids[(k + 3) % 4], ids[(k + 1) % 4])),
-  }));
+    }
+  }
+}
+
+/** Tries every loop of four rails, and keeps those that deserve a closer look. */
+export function proposeOutlines(evidence: Evidence): Candidate[] {
+  const { width, height } = evidence.scene;
+  const focal = USUAL_FOCAL_LENGTH * longEdgeOf(evidence.scene);
+  const network = new Network(evidence);
+  const shortlist: Candidate[] = [];
+  let bar = LEAST_PROMISE;
+
+  function consider(loop: number[], worth: number): void {
+    if (!isConvex(network.corners(loop))) loop.reverse();
+    const corners = network.corners(loop);
+    if (!isConvex(corners) || polygonArea(corners) < SMALLEST_AREA * width * height) return;
+    const centred = mapQuad(corners, ({ x, y }) => ({ x: x - width / 2, y: y - height / 2 }));
+    const shape = shapeSeen(squareToQuad(centred), focal);
+    const promise = worth + WORTH.skew * Math.abs(shape.skew);
+    if (promise <= bar) return;
+    shortlist.push({ corners, sides: network.sides(loop), shape, promise });
+    if (shortlist.length === 2 * SHORTLIST) bar = trim()[SHORTLIST - 1].promise;
+  }
+
+  function trim(): Candidate[] {
+    shortlist.sort((a, b) => b.promise - a.promise).splice(SHORTLIST);
+    return shortlist;
+  }
+
+  /** Tries each rail that closes a loop, opposite `a`. */
+  function close(d: number, a: number, b: number): void {
+    const first = network.worth(d, a, b);
+    if (first === -Infinity) return;
+    for (const c of network.meets[b]) {
+      if (c <= a) continue;
+      const sides =
+        first + network.worth(a, b, c) + network.worth(b, c, d) + network.worth(a, d, c);
+      if (sides + WORTH.print <= bar) continue;
+      const worth = sides + WORTH.print * network.printInside(a, b, c, d);
+      if (worth > bar) consider([a, b, c, d], worth);
+    }
+  }
+
+  // Each loop is met once: from its lowest rail, towards the lower of that rail's two neighbours.
+  network.meets.forEach((others, a) => {
+    if (evidence.rails[a].isBorder) return;
+    for (const b of others) for (const d of others) if (a < b && b < d) close(d, a, b);
+  });
+  return trim();
 }

@@ -1,37 +1,38 @@
-import { clamp, mapQuad } from '../geometry/quad';
 import { paint, readPixels, withBitmap } from '../image/codec';
-import type { ColourRaster } from '../image/raster';
+import { longEdgeOf, withLongEdge, type ColourRaster } from '../image/raster';
 import type { Bytes } from '../model/bytes';
 import type { FrameHint, FrameReading } from '../model/frame';
 import type { Quad } from '../model/plane';
 import type { Job } from '../worker/job';
-import { SEARCH_EDGE, searchOutline } from './outline';
+import { confine } from './confine';
+import { SEARCH_EDGE, searchPage } from './search';
+import { snapOutline } from './snap';
 import { readFrame } from './watch';
 
-function pixelsOf(bitmap: ImageBitmap, longEdge: number): ColourRaster {
-  const scale = longEdge / Math.max(bitmap.width, bitmap.height);
-  return readPixels(
-    paint(bitmap, {
-      width: Math.ceil(bitmap.width * scale),
-      height: Math.ceil(bitmap.height * scale),
-    }),
-  );
+/** A photo's outline gets its last touch at this long edge, within this many pixels. */
+const FINISH_EDGE = 1280;
+const FINISH_REACH = 5;
+
+function pixelsAt(bitmap: ImageBitmap, longEdge: number): ColourRaster {
+  return readPixels(paint(bitmap, withLongEdge(bitmap, longEdge)));
 }
 
+/** The page's corners in fractions of the photo, or null if it is best left whole. */
 function findOutline({ image }: { image: Bytes }): Promise<Quad | null> {
   return withBitmap(image, (bitmap) => {
-    const corners = searchOutline(pixelsOf(bitmap, SEARCH_EDGE));
-    return corners && mapQuad(corners, ({ x, y }) => ({ x: clamp(x, 0, 1), y: clamp(y, 0, 1) }));
+    const page = searchPage(pixelsAt(bitmap, SEARCH_EDGE));
+    if (!page) return null;
+    const detailed = pixelsAt(bitmap, Math.min(FINISH_EDGE, longEdgeOf(bitmap)));
+    return confine({ ...page, corners: snapOutline(detailed, page.corners, FINISH_REACH).corners });
   });
 }
 
 async function watchFrame({
   frame,
-  previous,
-  afresh,
+  ...hint
 }: FrameHint & { frame: Bytes | ImageBitmap }): Promise<FrameReading> {
   const read = (bitmap: ImageBitmap): FrameReading =>
-    readFrame(pixelsOf(bitmap, SEARCH_EDGE), previous, afresh);
+    readFrame(pixelsAt(bitmap, SEARCH_EDGE), hint);
   if (frame instanceof Uint8Array) return withBitmap(frame, read);
   try {
     return read(frame);

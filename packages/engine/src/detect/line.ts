@@ -1,4 +1,4 @@
-import type { Point } from '../model/plane';
+import type { Point, Quad } from '../model/plane';
 
 /** A point and a unit direction. */
 export interface Line extends Point {
@@ -19,6 +19,20 @@ export function pointOn({ x, y, dx, dy }: Line, along: number, aside = 0): Point
 /** How far a point lies to the line's right. */
 export function offsetFrom(line: Line, { x, y }: Point): number {
   return (y - line.y) * line.dx - (x - line.x) * line.dy;
+}
+
+export function sidesOf(outline: Quad): Line[] {
+  return outline.map((corner, i) => lineThrough(corner, outline[(i + 1) % 4]));
+}
+
+/** How far a point lies inside the nearest of an outline's sides. Negative outside it. */
+export function depthInside([a, b, c, d]: Line[], point: Point): number {
+  return Math.min(
+    offsetFrom(a, point),
+    offsetFrom(b, point),
+    offsetFrom(c, point),
+    offsetFrom(d, point),
+  );
 }
 
 /** How far along `a` it crosses `b`. Not finite when they are parallel. */

@@ -1,27 +1,40 @@
-import type { ColourRaster } from '../image/raster';
+import { quantile } from '../image/grid';
+import { greater, type ColourRaster } from '../image/raster';
 import type { Size } from '../model/plane';
 import { soften } from './soften';
 
-/** A picture at half size, taken apart into what the search for a page looks at. */
+/** A picture at half size and standard exposure, taken apart for the search for a page. */
 export interface Scene extends Size {
-  /** Brightness, as photographed. */
+  /** Brightness, print and all. */
   grey: Float32Array;
   /** Brightness, redness and blueness once print is wiped away, leaving bare surfaces. */
   bare: Float32Array[];
+  /** How much brighter this is than the picture. */
+  gain: number;
 }
 
-/** Each pixel becomes the greatest (`sign` 1) or least (-1) of five in its row. Transposes. */
-function extremeOfFive(from: Int32Array, to: Int32Array, length: number, sign: number): void {
+/** The level of a scene's brightest surface. */
+export const WHITE = 220;
+const MOST_GAIN = 3;
+
+/** Tint counts double: it tells paper from a pale desk, and shadows leave it alone. */
+const TINT_WEIGHT = 2;
+
+/**
+ * Each pixel becomes the greatest of five in its row, or the least if `flip` is all ones. Rows
+ * become columns, so that a second call does the other direction.
+ */
+function extremeOfFive(from: Int32Array, to: Int32Array, length: number, flip: number): void {
   const rows = from.length / length;
   for (let row = 0; row < rows; row++) {
     const start = row * length;
-    let a = from[start] * sign;
+    let a = from[start] ^ flip;
     let b = a;
     let c = a;
-    let d = from[start + 1] * sign;
+    let d = from[start + 1] ^ flip;
     for (let x = 0; x < length; x++) {
-      const e = x + 2 < length ? from[start + x + 2] * sign : d;
-      to[x * rows + row] = Math.max(a, b, c, d, e) * sign;
+      const e = x + 2 < length ? from[start + x + 2] ^ flip : d;
+      to[x * rows + row] = greater(greater(greater(a, b), greater(c, d)), e) ^ flip;
       a = b;
       b = c;
       c = d;
@@ -30,39 +43,46 @@ function extremeOfFive(from: Int32Array, to: Int32Array, length: number, sign: n
   }
 }
 
-export function readScene(picture: ColourRaster): Scene {
-  const { data } = picture;
-  const [width, height, stride] = [picture.width >> 1, picture.height >> 1, picture.width * 4];
-  const [grey, light, red, blue] = Array.from(
-    { length: 4 },
-    () => new Float32Array(width * height),
-  );
-
-  // Brightness takes the top bits, so that ranking pixels by it carries their colour along.
-  const packed = new Int32Array(width * height);
-  for (let y = 0, i = 0; y < height; y++) {
-    for (let x = 0, p = y * 2 * stride; x < width; x++, i++, p += 8) {
-      const q = p + stride;
+/** Ten bits each of brightness, redness and blueness: ranking by the first carries the others. */
+function packHalved({ data, width }: ColourRaster, half: Size): Int32Array {
+  const packed = new Int32Array(half.width * half.height);
+  for (let y = 0, i = 0; y < half.height; y++) {
+    for (let x = 0, p = y * width * 8; x < half.width; x++, p += 8) {
+      const q = p + width * 4;
       const r = data[p] + data[p + 4] + data[q] + data[q + 4];
       const g = data[p + 1] + data[p + 5] + data[q + 1] + data[q + 5];
       const b = data[p + 2] + data[p + 6] + data[q + 2] + data[q + 6];
       const brightness = (r + 2 * g + b) >> 2;
-      grey[i] = brightness / 4;
-      packed[i] = (brightness << 20) | (((r - g + 1024) >> 1) << 10) | ((b - g + 1024) >> 1);
+      packed[i++] = (brightness << 20) | (((r - g + 1024) >> 1) << 10) | ((b - g + 1024) >> 1);
     }
   }
+  return packed;
+}
 
-  // A closing: light surfaces grow over thin dark marks, then shrink back to their own borders.
-  const turned = new Int32Array(packed.length);
-  for (const sign of [1, -1]) {
-    extremeOfFive(packed, turned, width, sign);
-    extremeOfFive(turned, packed, height, sign);
+/** A closing: light surfaces grow over thin dark marks, then shrink back to their own borders. */
+function wipePrint(packed: Int32Array, { width, height }: Size): Int32Array {
+  const [wiped, turned] = [packed.slice(), new Int32Array(packed.length)];
+  for (const flip of [0, ~0]) {
+    extremeOfFive(wiped, turned, width, flip);
+    extremeOfFive(turned, wiped, height, flip);
   }
-  for (let i = 0; i < packed.length; i++) {
-    light[i] = (packed[i] >> 20) / 4;
-    red[i] = ((packed[i] >> 10) & 1023) / 2 - 256;
-    blue[i] = (packed[i] & 1023) / 2 - 256;
-  }
-  for (const plane of [grey, light, red, blue]) soften(plane, width);
-  return { width, height, grey, bare: [light, red, blue] };
+  return wiped;
+}
+
+function unpack(packed: Int32Array, shift: number, zero: number, scale: number): Float32Array {
+  const plane = new Float32Array(packed.length);
+  for (let i = 0; i < plane.length; i++) plane[i] = (((packed[i] >> shift) & 1023) - zero) * scale;
+  return plane;
+}
+
+export function readScene(picture: ColourRaster): Scene {
+  const size = { width: picture.width >> 1, height: picture.height >> 1 };
+  const packed = packHalved(picture, size);
+  const wiped = wipePrint(packed, size);
+  const gain = Math.min(MOST_GAIN, WHITE / (quantile(wiped, 0.97) >> 22));
+  const [grey, light] = [packed, wiped].map((pixels) => unpack(pixels, 20, 0, gain / 4));
+  const tints = [10, 0].map((shift) => unpack(wiped, shift, 512, (gain * TINT_WEIGHT) / 2));
+  // Tint is the noisier, so it is softened twice.
+  for (const plane of [grey, light, ...tints, ...tints]) soften(plane, size.width);
+  return { width: size.width, height: size.height, grey, bare: [light, ...tints], gain };
 }

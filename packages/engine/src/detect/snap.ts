@@ -1,107 +1,133 @@
-import { distance, isConvex, mapQuad } from '../geometry/quad';
-import type { ColourRaster } from '../image/raster';
+import { distance, isConvex, mapQuad, scaleQuad } from '../geometry/quad';
+import { greater, type ColourRaster } from '../image/raster';
 import type { Point, Quad } from '../model/plane';
 import { crossing, LineFit, lineThrough, pointOn, type Line } from './line';
+import { saturate } from './numbers';
 
 /** Each side is probed at this many places. */
 const PROBES = 32;
 
-/** The change of colour, in levels of 255, that counts as half an edge. */
+/** Changes of colour, in levels of 255: the least that is an edge, and what counts as half of one. */
+const FAINTEST = 2;
 const HALF_STRENGTH = 14;
 
 /** How much of its strength an edge loses by lying at the very end of the reach. */
 const DISTANCE_COST = 0.25;
 
-interface Snapped {
-  line: Line;
-  /** The share of the probes that found the edge on the line. */
-  hold: number;
+/** A short row or column of pixels across a side. */
+interface Probe {
+  /** Where it starts, and the step to its next pixel. */
+  path: Line;
+  /** How far along the side it is, from 0 to 1. */
+  share: number;
+  /** How abruptly the colour changes at each step, and the same saturated. */
+  changes: number[];
+  strengths: number[];
 }
 
-/**
- * How abruptly the colour changes at each pixel of a probe that starts at `start` and takes steps
- * of `stride` bytes. Two pixels on each side are compared, which favours borders over hairlines.
- */
-function probe({ data }: ColourRaster, start: number, stride: number, into: Float32Array): void {
-  for (let n = 0, i = start; n < into.length; n++, i += stride) {
-    let change = 0;
-    for (let p = i; p < i + 3; p++) {
-      const near = data[p] - data[p - stride];
-      const far = data[p + stride] - data[p - 2 * stride];
-      change = Math.max(change, Math.abs(near + far));
-    }
-    into[n] = change / 2;
+/** Two pixels on each side are compared, which favours a border over a hairline. */
+function changeAt({ data }: ColourRaster, pixel: number, stride: number): number {
+  let change = 0;
+  for (let p = pixel; p < pixel + 3; p++) {
+    const step = data[p] + data[p + stride] - data[p - stride] - data[p - 2 * stride];
+    change = greater(change, Math.abs(step));
   }
+  return change / 2;
 }
 
-function snapSide(picture: ColourRaster, a: Point, b: Point, reach: number): Snapped {
+function probeSide(picture: ColourRaster, a: Point, b: Point, reach: number): Probe[] {
   const { width, height } = picture;
+  const inView = (x: number, y: number): boolean =>
+    x >= 2 && y >= 2 && x <= width - 2 && y <= height - 2;
   const side = lineThrough(a, b);
-  const length = distance(a, b);
-  const span = 2 * reach + 1;
-  // Probes follow rows or columns, whichever cross the side more squarely, to need no resampling.
-  const [stepX, stepY] = Math.abs(side.dx) > Math.abs(side.dy) ? [0, 1] : [1, 0];
-  const stride = (stepX + stepY * width) * 4;
-  const changes = new Float32Array(PROBES * span);
-  const probes: (Point & { share: number })[] = [];
-  for (let n = 0; n < PROBES; n++) {
-    const share = (n + 1) / (PROBES + 1);
-    const middle = pointOn(side, length * share);
-    const [x, y] = [Math.round(middle.x), Math.round(middle.y)];
-    if (x < 2 || y < 2 || x > width - 2 || y > height - 2) continue;
-    const before = Math.min(reach, (stepX ? x : y) - 2);
-    const after = Math.min(reach, (stepX ? width - x : height - y) - 2);
-    const centre = probes.length * span + reach;
-    const into = changes.subarray(centre - before, centre + after + 1);
-    probe(picture, (y * width + x) * 4 - before * stride, stride, into);
-    probes.push({ x, y, share });
+  const [dx, dy] = Math.abs(side.dx) > Math.abs(side.dy) ? [0, 1] : [1, 0];
+  const probes: Probe[] = [];
+  for (let n = 1; n <= PROBES; n++) {
+    const share = n / (PROBES + 1);
+    const middle = pointOn(side, distance(a, b) * share);
+    if (!inView(middle.x, middle.y)) continue;
+    let x = Math.round(middle.x) - reach * dx;
+    let y = Math.round(middle.y) - reach * dy;
+    const probe: Probe = {
+      path: { x: x + dy / 2, y: y + dx / 2, dx, dy },
+      share,
+      changes: [],
+      strengths: [],
+    };
+    for (let step = 0; step <= 2 * reach; step++, x += dx, y += dy) {
+      const change = inView(x, y)
+        ? changeAt(picture, (y * width + x) * 4, (dy * width + dx) * 4)
+        : 0;
+      probe.changes.push(change);
+      probe.strengths.push(saturate(change, HALF_STRENGTH));
+    }
+    probes.push(probe);
   }
-  // The page runs out of the picture here, so there is no edge to find.
-  if (probes.length < PROBES / 4) return { line: side, hold: 1 };
+  return probes;
+}
 
-  const strengths = changes.map((change) => change / (change + HALF_STRENGTH));
+/** The straight course across the probes that meets the most edge, as the steps at its two ends. */
+function bestCourse(probes: Probe[], reach: number): { from: number; to: number } {
   let best = { from: reach, to: reach, total: 0 };
-  for (let from = 0; from < span; from++) {
-    for (let to = 0; to < span; to++) {
+  for (let from = 0; from <= 2 * reach; from++) {
+    for (let to = 0; to <= 2 * reach; to++) {
       let total = 0;
-      for (let n = 0; n < probes.length; n++) {
-        total += strengths[n * span + ((from + (to - from) * probes[n].share + 0.5) | 0)];
-      }
-      total *= 1 - (DISTANCE_COST * (Math.abs(from - reach) + Math.abs(to - reach))) / span;
+      for (const { strengths, share } of probes)
+        total += strengths[(from + (to - from) * share + 0.5) | 0];
+      total *= 1 - (DISTANCE_COST * (Math.abs(from - reach) + Math.abs(to - reach))) / (2 * reach);
       if (total > best.total) best = { from, to, total };
     }
   }
+  return best;
+}
 
+function snapSide(
+  picture: ColourRaster,
+  a: Point,
+  b: Point,
+  reach: number,
+): { line: Line; held: boolean } {
+  const probes = probeSide(picture, a, b, reach);
+  // The page runs out of the picture here, so there is no edge to find.
+  if (probes.length < PROBES / 4) return { line: lineThrough(a, b), held: true };
+
+  const { from, to } = bestCourse(probes, reach);
   const fit = new LineFit();
-  let held = 0;
-  probes.forEach(({ x, y, share }, n) => {
-    const row = changes.subarray(n * span, (n + 1) * span);
-    let peak = Math.round(best.from + (best.to - best.from) * share);
-    if (row[peak + 1] > row[peak]) peak++;
-    else if (row[peak - 1] > row[peak]) peak--;
-    const [left, top, right] = [row[peak - 1], row[peak], row[peak + 1]];
-    if (!(top >= left && top >= right && 2 * top > left + right && top > 2)) return;
-    const offset = peak - reach + (right - left) / (2 * (2 * top - left - right));
-    fit.add(x + (stepX ? offset : 0.5), y + (stepY ? offset : 0.5), strengths[n * span + peak]);
-    held++;
-  });
-  const hold = held / probes.length;
-  return { line: hold > 0.5 ? fit.line() : side, hold };
+  let [found, clear] = [0, 0];
+  for (const { path, share, changes, strengths } of probes) {
+    let peak = Math.round(from + (to - from) * share);
+    if (peak < 2 || peak > changes.length - 3) continue;
+    if (changes[peak + 1] > changes[peak]) peak++;
+    else if (changes[peak - 1] > changes[peak]) peak--;
+    const [before, top, after] = [changes[peak - 1], changes[peak], changes[peak + 1]];
+    const bend = 2 * top - before - after;
+    if (top < Math.max(before, after, FAINTEST) || bend === 0) continue;
+    const { x, y } = pointOn(path, peak + (after - before) / (2 * bend));
+    fit.add(x, y, strengths[peak]);
+    found++;
+    if (top * changes.length > 2.5 * changes.reduce((sum, change) => sum + change)) clear++;
+  }
+  return {
+    line: found > probes.length / 2 ? fit.line() : lineThrough(a, b),
+    held: clear > probes.length * 0.4,
+  };
 }
 
 /**
- * Moves each side of an outline, in pixels, onto the best straight edge within `reach` of it, to a
- * fraction of a pixel. `hold` is the share of its weakest side that lies on an edge.
+ * Moves each side of an outline, given in fractions of the picture, onto the best straight edge
+ * within `reach` pixels, to a fraction of a pixel. `held` says that all four stand out clearly.
  */
 export function snapOutline(
   picture: ColourRaster,
   outline: Quad,
   reach: number,
-): { corners: Quad; hold: number } {
-  const sides = outline.map((corner, i) => snapSide(picture, corner, outline[(i + 1) % 4], reach));
-  const corners = mapQuad(outline, (_, i) =>
-    pointOn(sides[i].line, crossing(sides[i].line, sides[(i + 3) % 4].line)),
-  );
-  if (!isConvex(corners)) return { corners: outline, hold: 0 };
-  return { corners, hold: Math.min(...sides.map(({ hold }) => hold)) };
+): { corners: Quad; held: boolean } {
+  const placed = scaleQuad(outline, picture);
+  const sides = placed.map((corner, i) => snapSide(picture, corner, placed[(i + 1) % 4], reach));
+  const corners = mapQuad(outline, (_, i) => {
+    const { x, y } = pointOn(sides[i].line, crossing(sides[i].line, sides[(i + 3) % 4].line));
+    return { x: x / picture.width, y: y / picture.height };
+  });
+  if (!isConvex(corners)) return { corners: outline, held: false };
+  return { corners, held: sides.every(({ held }) => held) };
 }

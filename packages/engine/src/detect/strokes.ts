@@ -5,33 +5,34 @@ import { LineFit, offsetFrom, pointOn, type Line } from './line';
 /** An unbroken and roughly straight run of edge. */
 export interface Stroke {
   line: Line;
-  ends: [Point, Point];
+  /** Two points that stand for it, one in each half. */
+  from: Point;
+  to: Point;
+  /** Its length in pixels of full strength. */
   weight: number;
 }
 
-const SHORTEST_STROKE = 8;
+const SHORTEST_STROKE = 6;
 
 /** The cosine of the most that an edge may bend and still run the same way. */
 export const SAME_WAY = Math.cos(Math.PI / 8);
 
-/** Links edges into strokes, and erases from the map those in none: texture, noise and letters. */
-export function traceStrokes(edges: EdgeMap, worth: number): Stroke[] {
+/** How closely a stroke must keep to a line to continue it: a cosine, and pixels. */
+const PARALLEL = 0.98;
+const IN_LINE = 2.5;
+
+/** Puts the edge pixels that continue `seed` into `run`, and returns how many there are. */
+function follow(edges: EdgeMap, seed: number, taken: Uint8Array, run: Int32Array): number {
   const { width, strength, acrossX, acrossY } = edges;
-  const neighbours = [-width - 1, -width, -width + 1, -1, 1, width - 1, width, width + 1];
-  const taken = new Uint8Array(strength.length);
-  const run = new Int32Array(strength.length);
-  const strokes: Stroke[] = [];
-  for (let seed = 0; seed < strength.length; seed++) {
-    if (strength[seed] === 0 || taken[seed]) continue;
-    let sumX = acrossX[seed];
-    let sumY = acrossY[seed];
-    let count = 0;
-    run[count++] = seed;
-    taken[seed] = 1;
-    for (let next = 0; next < count; next++) {
-      const least = SAME_WAY * Math.sqrt(sumX * sumX + sumY * sumY);
-      for (let n = 0; n < 8; n++) {
-        const i = run[next] + neighbours[n];
+  let sumX = acrossX[seed];
+  let sumY = acrossY[seed];
+  let count = 0;
+  run[count++] = seed;
+  taken[seed] = 1;
+  for (let next = 0; next < count; next++) {
+    const least = SAME_WAY * Math.sqrt(sumX * sumX + sumY * sumY);
+    for (let middle = run[next] - width; middle <= run[next] + width; middle += width) {
+      for (let i = middle - 1; i <= middle + 1; i++) {
         if (strength[i] === 0 || taken[i]) continue;
         const agreement = acrossX[i] * sumX + acrossY[i] * sumY;
         if (Math.abs(agreement) < least) continue;
@@ -41,6 +42,19 @@ export function traceStrokes(edges: EdgeMap, worth: number): Stroke[] {
         run[count++] = i;
       }
     }
+  }
+  return count;
+}
+
+/** Links edges into strokes, and erases from the map those in none: texture, noise and letters. */
+export function traceStrokes(edges: EdgeMap): Stroke[] {
+  const { width, strength } = edges;
+  const taken = new Uint8Array(strength.length);
+  const run = new Int32Array(strength.length);
+  const strokes: Stroke[] = [];
+  for (let seed = 0; seed < strength.length; seed++) {
+    if (strength[seed] === 0 || taken[seed]) continue;
+    const count = follow(edges, seed, taken, run);
     if (count < SHORTEST_STROKE) {
       for (let n = 0; n < count; n++) strength[run[n]] = 0;
       continue;
@@ -50,30 +64,38 @@ export function traceStrokes(edges: EdgeMap, worth: number): Stroke[] {
       fit.add((run[n] % width) + 0.5, Math.floor(run[n] / width) + 0.5, strength[run[n]]);
     }
     const line = fit.line();
-    const ends: Stroke['ends'] = [pointOn(line, -count * 0.3), pointOn(line, count * 0.3)];
-    strokes.push({ line, ends, weight: fit.weight * worth });
+    const [from, to] = [pointOn(line, -count * 0.3), pointOn(line, count * 0.3)];
+    strokes.push({ line, from, to, weight: fit.weight });
   }
   return strokes;
 }
 
-/** Joins strokes that continue each other, and gives the `most` best supported lines. */
-export function joinStrokes(strokes: Stroke[], most: number): Line[] {
-  let left = [...strokes].sort((a, b) => b.weight - a.weight);
-  const fits: LineFit[] = [];
-  while (left.length > 0 && fits.length < most * 2) {
+function continues(line: Line, { line: { dx, dy }, from, to }: Stroke): boolean {
+  return (
+    Math.abs(offsetFrom(line, from)) < IN_LINE &&
+    Math.abs(offsetFrom(line, to)) < IN_LINE &&
+    Math.abs(line.dx * dx + line.dy * dy) > PARALLEL
+  );
+}
+
+/** Grows at most `most` lines from the longest strokes, each taking the strokes that continue it. */
+export function joinStrokes(strokes: Stroke[], most: number): Pick<Stroke, 'line' | 'weight'>[] {
+  const longestFirst = [...strokes].sort((a, b) => b.weight - a.weight);
+  const taken = new Uint8Array(strokes.length);
+  const joined: Pick<Stroke, 'line' | 'weight'>[] = [];
+  for (let first = 0; first < strokes.length && joined.length < most; first++) {
+    if (taken[first]) continue;
     const fit = new LineFit();
-    let { line } = left[0];
-    left = left.filter((stroke) => {
-      if (Math.abs(line.dx * stroke.line.dx + line.dy * stroke.line.dy) < 0.98) return true;
-      if (stroke.ends.some((end) => Math.abs(offsetFrom(line, end)) > 2.5)) return true;
-      for (const { x, y } of stroke.ends) fit.add(x, y, stroke.weight);
+    let { line } = longestFirst[first];
+    for (let i = first; i < strokes.length; i++) {
+      if (taken[i] || !continues(line, longestFirst[i])) continue;
+      const { from, to, weight } = longestFirst[i];
+      fit.add(from.x, from.y, weight / 2);
+      fit.add(to.x, to.y, weight / 2);
       line = fit.line();
-      return false;
-    });
-    fits.push(fit);
+      taken[i] = 1;
+    }
+    joined.push({ line, weight: fit.weight });
   }
-  return fits
-    .sort((a, b) => b.weight - a.weight)
-    .slice(0, most)
-    .map((fit) => fit.line());
+  return joined;
 }
