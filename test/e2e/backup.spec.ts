@@ -5,7 +5,7 @@ import { chooseFiles } from '../support/choose-file';
 import { addDocument } from '../support/documents';
 import { button, expect, test } from './fixtures';
 
-async function createBackup(page) {
+async function downloadArchive(page) {
   const downloading = page.waitForEvent('download');
   await button(page, 'Create backup').click();
   const download = await downloading;
@@ -32,7 +32,7 @@ test('a backup brings the library to a new device, still locked and without Prem
   await givePremium(page);
   await page.goto('/settings');
   await button(page, /^Backup and restore/).click();
-  const archive = await createBackup(page);
+  const archive = await downloadArchive(page);
   await expect(page.getByText('Backup of 2 documents created.')).toBeVisible();
 
   const { origin } = new URL(page.url());
@@ -56,7 +56,7 @@ test('a backup brings the library to a new device, still locked and without Prem
 test('a damaged or foreign file is refused with the reason', async ({ page }) => {
   await seed(page, (library) => addDocument(library));
   await page.goto('/backup');
-  await restore(page, (await createBackup(page)).subarray(0, -50));
+  await restore(page, (await downloadArchive(page)).subarray(0, -50));
   await expect(
     page.getByText('This backup is damaged or cut off. Nothing was changed.'),
   ).toBeVisible();

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { drawObject, PDFName, scale } from '@cantoo/pdf-lib';
+import { writeArchive } from '@flatleaf/engine/client/archive';
 import { createEngine } from '@flatleaf/engine/client/engine';
 import { readPdfPages } from '@flatleaf/engine/client/read-pdf';
 import { createWebViewTransport, SHELL_ADDRESS } from '@flatleaf/engine/client/webview';
@@ -11,7 +12,9 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { composePdf, inRanges } from '../support/arriving-pdfs';
 import { chromiumOptions } from '../support/chromium';
-import { isColoured, openImage, shareOf } from '../support/pdf';
+import { isColoured, openImage, openPdf, shareOf } from '../support/pdf';
+import { drawnSheet, makePdf } from '../support/pdf-samples';
+import { flatPage } from '../support/photos';
 
 /** A red picture of 64 by 32 pixels. */
 const JPEG_2000 =
@@ -126,6 +129,22 @@ describe('the engine in a web view', () => {
 
     expect(shareOf(await openImage(pages[1].image.bytes), isColoured)).toBe(1);
     expect(partsLoaded.filter((name) => name === 'pdfjs-openjpeg')).toHaveLength(1);
+  });
+
+  it('recognises a page, writes it as a PDF and zips that, all under the same policy', async () => {
+    const sheet = await drawnSheet();
+    sheet.front.image = flatPage({ kind: 'receipt', longEdge: 1000 }).bytes;
+    const words = await engine.run('recognise', { sheet, language: 'eng' });
+    const pdf = await makePdf(engine, [{ sheet, words }]);
+    expect((await openPdf(pdf)).pages[0].text).toMatch(/total/i);
+
+    const zip = [];
+    await writeArchive(
+      engine,
+      async (bytes) => void zip.push(bytes),
+      (add) => add('a.pdf', new Uint8Array(pdf)),
+    );
+    expect(Buffer.concat(zip).includes(pdf)).toBe(true);
   });
 
   it('finishes a job when the web process dies in the middle of it', async () => {

@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { serviceHook, useServices } from '../context/ServicesContext';
 import { BACKUP_TYPE, type Tracking } from '../lib/features/backup/format';
-import { restoreBackup } from '../lib/features/backup/restore';
+import { restoreLibrary } from '../lib/features/backup/restore';
 import { writeBackup, type BackupReport } from '../lib/features/backup/write';
 import { explain } from '../lib/features/explain';
 import { SIGNATURES } from '../lib/features/markup/signatures';
@@ -76,7 +76,7 @@ export function useBackup(): Backup {
     if (!file) return null;
     setProgress(0);
     try {
-      const { restored, alreadyHere, blocked } = await restoreBackup(services, file, tracking);
+      const { restored, alreadyHere, blocked } = await restoreLibrary(services, file, tracking);
       return verdictOf(
         [words.restored(restored), alreadyHere > 0 && words.alreadyHere(alreadyHere)],
         blocked > 0 && words.blocked(blocked),

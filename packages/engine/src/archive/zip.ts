@@ -3,6 +3,7 @@ import {
   configure,
   Reader,
   Uint8ArrayReader,
+  Uint8ArrayWriter,
   ZipReader,
   ZipWriter,
 } from '@zip.js/zip.js/lib/zip-core-custom.js';
@@ -47,20 +48,19 @@ class BlockReader extends Reader<RangedFile> {
 }
 
 export async function writeArchive({ exchange, write }: ArchiveWriting): Promise<void> {
-  const waiting: Bytes[] = [];
-  let waitingBytes = 0;
-
-  async function flush(): Promise<void> {
-    waitingBytes = 0;
-    await write(new Uint8Array(await new Blob(waiting.splice(0)).arrayBuffer()));
-  }
-
+  let block = new Uint8Array(BLOCK_BYTES);
+  let filled = 0;
   const sink = new WritableStream<Bytes>({
     async write(bytes) {
-      waiting.push(bytes);
-      waitingBytes += bytes.length;
-      if (waitingBytes >= BLOCK_BYTES) await flush();
+      if (filled + bytes.length > block.length) {
+        await write(block.subarray(0, filled));
+        block = new Uint8Array(Math.max(BLOCK_BYTES, bytes.length));
+        filled = 0;
+      }
+      block.set(bytes, filled);
+      filled += bytes.length;
     },
+    close: () => write(block.subarray(0, filled)),
   });
   const zip = new ZipWriter(sink);
   await serve(exchange, async ({ name, bytes }) => {
@@ -69,7 +69,6 @@ export async function writeArchive({ exchange, write }: ArchiveWriting): Promise
     return null;
   });
   await zip.close();
-  await flush();
 }
 
 export async function readArchive({ onOpen, exchange, ...file }: ArchiveReading): Promise<void> {
@@ -81,7 +80,8 @@ export async function readArchive({ onOpen, exchange, ...file }: ArchiveReading)
   await serve(exchange, async ({ name, keep }) => {
     const entry = files.get(name);
     if (!entry || entry.uncompressedSize > ENTRY_BYTES) throw new Error(`${name} cannot be read.`);
-    const bytes = new Uint8Array(await entry.arrayBuffer());
-    return keep ? bytes : new Uint8Array();
+    if (keep) return entry.getData<Bytes>(new Uint8ArrayWriter());
+    await entry.getData(new WritableStream());
+    return new Uint8Array();
   });
 }

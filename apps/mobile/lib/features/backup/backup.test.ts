@@ -11,7 +11,7 @@ import { addSignature } from '../markup/signatures';
 import { createPreferences } from '../preferences/preferences';
 import { encodeJson } from '../storage/json';
 import { MANIFEST, recordEntryOf } from './format';
-import { restoreBackup } from './restore';
+import { restoreLibrary } from './restore';
 import { writeBackup } from './write';
 
 vi.mock('../../platform/log');
@@ -39,7 +39,7 @@ async function collect(run) {
 }
 
 const backUp = (from) => collect((write) => writeBackup(from, write));
-const restore = (to, bytes = archive, tracking?) => restoreBackup(to, inRanges(bytes), tracking);
+const restore = (to, bytes = archive, tracking?) => restoreLibrary(to, inRanges(bytes), tracking);
 
 /** The archive with sound checksums, after `change` has turned each entry into any number of others. */
 const repacked = (change) =>

@@ -23,7 +23,7 @@ const CHECKING = 0.3;
  * after a cancel or a crash a second run finishes the job. Files are stored under names taken from
  * checked records, never from the archive's own.
  */
-export function restoreBackup(
+export function restoreLibrary(
   services: Services,
   file: RangedFile,
   { signal, onProgress }: Tracking = {},
