@@ -74,10 +74,15 @@ export function close(grid: Grid, radius: number): Grid {
   return erode(dilate(grid, radius), radius);
 }
 
-/** The value that this share of the values lie under, judged on a few thousand of them. */
-export function quantile(values: ArrayLike<number>, share: number): number {
+/** A few thousand of the values, evenly spread. */
+export function sampleOf(values: ArrayLike<number>): Float32Array {
   const step = (values.length >> 12) | 1;
-  const sample = new Float32Array(Math.ceil(values.length / step)).map((_, i) => values[i * step]);
+  return new Float32Array(Math.ceil(values.length / step)).map((_, i) => values[i * step]);
+}
+
+/** The value that this share of the values lie under. */
+export function quantile(values: ArrayLike<number>, share: number): number {
+  const sample = sampleOf(values);
   return sample.sort()[Math.round(share * (sample.length - 1))];
 }
 

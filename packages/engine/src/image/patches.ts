@@ -35,6 +35,10 @@ export function meanOver({ data }: Grid, patch: Patch): number {
   return sum / patch.length;
 }
 
+export function leastOver({ data }: Grid, patch: Patch): number {
+  return patch.reduce((least, i) => Math.min(least, data[i]), Infinity);
+}
+
 export function touchesEdge({ width, data }: Grid, patch: Patch): boolean {
   return patch.some((i) => i < width || i >= data.length - width || (i + 1) % width < 2);
 }

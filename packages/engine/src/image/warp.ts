@@ -10,8 +10,6 @@ import {
   pixelsOf,
 } from './raster';
 
-/** Over so few pixels perspective is as good as linear, which spares a division for each. */
-const SPAN = 32;
 /** Positions are whole numbers of 65,536ths of a pixel. */
 const UNIT = 0x10000;
 const MARGIN = 0.001;
@@ -68,6 +66,10 @@ const fillColour: SpanFiller<Int32Array> = (from, stride, origin, x, y, dx, dy, 
   }
 };
 
+function fraction(position: number): number {
+  return (position * UNIT) & (UNIT - 1);
+}
+
 function warp<Pixels>(
   source: GreyRaster | ColourRaster,
   outline: Quad,
@@ -78,53 +80,33 @@ function warp<Pixels>(
   const [a, b, c, d, e, f, g, h] = squareToQuad(outline);
   const from = new DataView(source.data.buffer, source.data.byteOffset);
   const stride = source.width;
+  // Over so few pixels perspective is as good as linear, which spares a division for each.
+  const span = Math.ceil(Math.sqrt(width));
   // Samples stop just short of the last row and column, so that each has four neighbours.
   const [lastX, lastY] = [source.width - 1 - MARGIN, source.height - 1 - MARGIN];
   const isInside = (x: number, y: number): boolean =>
     x > MARGIN && x < lastX && y > MARGIN && y < lastY;
-  const fillFrom = (
-    x: number,
-    y: number,
-    dx: number,
-    dy: number,
-    start: number,
-    end: number,
-  ): void =>
-    fill(
-      from,
-      stride,
-      (y | 0) * stride + (x | 0),
-      (x * UNIT) & 0xffff,
-      (y * UNIT) & 0xffff,
-      (dx * UNIT) | 0,
-      (dy * UNIT) | 0,
-      to,
-      start,
-      end,
-    );
 
   for (let row = 0; row < height; row++) {
     const v = (row + 0.5) / height;
     const [rowX, rowY, rowW] = [b * v + c, e * v + f, h * v + 1];
     for (let column = 0; column < width;) {
       const u = (column + 0.5) / width;
-      const far = u + SPAN / width;
+      const far = u + span / width;
       const w = 1 / (g * u + rowW);
       const farW = 1 / (g * far + rowW);
       const x = (a * u + rowX) * w - 0.5;
       const y = (d * u + rowY) * w - 0.5;
       const farX = (a * far + rowX) * farW - 0.5;
       const farY = (d * far + rowY) * farW - 0.5;
-      const length = isInside(x, y) && isInside(farX, farY) && column + SPAN <= width ? SPAN : 1;
+      const length = isInside(x, y) && isInside(farX, farY) ? Math.min(span, width - column) : 1;
+      const atX = clamp(x, 0, lastX);
+      const atY = clamp(y, 0, lastY);
+      const origin = (atY | 0) * stride + (atX | 0);
+      const dx = (((farX - x) * UNIT) / span) | 0;
+      const dy = (((farY - y) * UNIT) / span) | 0;
       const start = row * width + column;
-      fillFrom(
-        clamp(x, 0, lastX),
-        clamp(y, 0, lastY),
-        (farX - x) / SPAN,
-        (farY - y) / SPAN,
-        start,
-        start + length,
-      );
+      fill(from, stride, origin, fraction(atX), fraction(atY), dx, dy, to, start, start + length);
       column += length;
     }
   }

@@ -8,7 +8,7 @@ import {
   type Grid,
   mapGrid,
 } from '../image/grid';
-import { meanOver, type Patch, patchesOf, touchesEdge } from '../image/patches';
+import { leastOver, meanOver, type Patch, patchesOf, touchesEdge } from '../image/patches';
 
 /** Print ends in a step and a shadow in a slope: only a step stands this far out from a blur. */
 const STEP = 0.025;
@@ -20,6 +20,8 @@ const CLEARANCE = 3;
 const TINT = 0.93;
 /** The same for a large, colourless patch at the page's edge, which a fold or the sun cuts off. */
 const DARK_PANEL = 0.45;
+/** So many times lighter is another ink, and not just more light. */
+const LIGHTER = 1.2;
 
 export interface BarePaper {
   /** 1 where the page is paper with nothing on it but strokes. */
@@ -46,13 +48,42 @@ function measureSteps(channels: Grid[], darkest: number): Grid {
   return dilate(steps, CLEARANCE);
 }
 
-/** A smooth patch with lighter print on it is ink, however large. */
-function withoutReversed(patches: Patch[], levels: Grid): Patch[] {
-  const ground = dilate(erode(levels, CLEARANCE), CLEARANCE).data;
-  const details = mapGrid(levels, (level, i) => (level > 1.15 * ground[i] ? level : 0));
+/** Marks the cells near thin print that is lighter than any of the wide patches around it. */
+function findOutshone(levels: Grid, withStrokes: Grid, wide: Patch[]): Grid {
+  const known = createGrid(levels);
+  for (const patch of wide) patch.forEach((i) => (known.data[i] = 1));
+  const around = dilate(fillGaps(levels, known), CLEARANCE).data;
+  const ground = dilate(erode(withStrokes, 2), 2).data;
+  const details = mapGrid(withStrokes, (level, i) =>
+    level > Math.max(LIGHTER * ground[i], around[i] / TINT) ? level : 0,
+  );
   const lightPrint = dilate(details, 2 * CLEARANCE).data;
-  const outshone = mapGrid(levels, (level, i) => +(lightPrint[i] > 1.2 * level));
-  return patches.filter((patch) => meanOver(outshone, patch) < 0.03);
+  return mapGrid(levels, (level, i) => +(lightPrint[i] > LIGHTER * level));
+}
+
+/** The smooth patches that could be paper, likeliest first: large, light and colourless. */
+function rankPatches(
+  channels: Grid[],
+  steps: Grid,
+  withStrokes: Grid,
+): { patch: Patch; colour: number[] }[] {
+  const patches = patchesOf(mapGrid(steps, (step) => +(step < STEP))).map((patch) => {
+    const colour = channels.map((channel) => meanOver(channel, patch));
+    return { patch, colour, level: Math.min(...colour), area: patch.length / steps.data.length };
+  });
+  const wide = patches.filter(({ patch, area }) => area > 0.02 && touchesEdge(steps, patch));
+  const outshone = findOutshone(
+    channels[channels.length >> 1],
+    withStrokes,
+    wide.map(({ patch }) => patch),
+  );
+  const lightest = Math.max(...wide.map(({ level }) => level));
+  // Paper has no lighter print on it, though the lightest patch may have some glints.
+  return patches
+    .filter(
+      ({ patch, level }) => meanOver(outshone, patch) < (lightest > LIGHTER * level ? 0.003 : 0.03),
+    )
+    .sort((a, b) => b.area * b.level ** 2 - a.area * a.level ** 2);
 }
 
 /** Adds a patch, but for where it fades into a colour. Only deep shade shifts paper's colour far. */
@@ -74,16 +105,15 @@ function addPatch(paper: BarePaper, patch: Patch, channels: Grid[]): void {
   paper.share += added / cells.data.length;
 }
 
-/** Tells paper, lit or in shadow, from pictures and tints, on a page whose strokes are erased. */
-export function findBarePaper(channels: Grid[], darkest: number): BarePaper | null {
+/** Tells paper, lit or in shadow, from pictures and tints. `channels` have their strokes erased. */
+export function findBarePaper(
+  channels: Grid[],
+  withStrokes: Grid,
+  darkest: number,
+): BarePaper | null {
   const steps = measureSteps(channels, darkest);
-  const smooth = patchesOf(mapGrid(steps, (step) => +(step < STEP)));
-  const [main, ...others] = withoutReversed(smooth, channels[channels.length >> 1])
-    .map((patch) => {
-      const colour = channels.map((channel) => meanOver(channel, patch));
-      return { patch, colour, likelihood: patch.length * Math.min(...colour) ** 2 };
-    })
-    .sort((a, b) => b.likelihood - a.likelihood);
+
+  const [main, ...others] = rankPatches(channels, steps, withStrokes);
   if (!main) return null;
 
   const cells = createGrid(steps);
@@ -101,12 +131,18 @@ export function findBarePaper(channels: Grid[], darkest: number): BarePaper | nu
     if (Math.min(...light) > (panel ? DARK_PANEL : TINT)) addPatch(paper, patch, channels);
   }
 
-  // On a plain page, whatever reaches in from the edge with no sharp outline is a shadow.
+  // On a plain page, what has no sharp outline is a shadow, unless it is a dark island.
   if (paper.share > 0.8) {
     const rim = dilate(cells, 1);
     const soft = mapGrid(steps, (step, i) => +(step < HARD_SHADOW_STEP && cells.data[i] === 0));
     for (const patch of patchesOf(soft)) {
-      if (touchesEdge(cells, patch) && meanOver(rim, patch) > 0) addPatch(paper, patch, channels);
+      const hollow = channels.some(
+        (channel, c) =>
+          meanOver(channel, patch) < 0.97 * meanOver(expected[c], patch) &&
+          leastOver(channel, patch) < 0.97 * leastOver(expected[c], patch),
+      );
+      if (meanOver(rim, patch) > 0 && (!hollow || touchesEdge(cells, patch)))
+        addPatch(paper, patch, channels);
     }
   }
   // A gap too narrow to hold a picture is only the edge of a shadow.

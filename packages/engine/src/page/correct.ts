@@ -32,7 +32,8 @@ function straighten<Raster>(
 
   const excess = longEdgeOf(naturalSize(bitmap, corners)) / longEdgeOf(size);
   const shrink = excess > SAFE_SHRINK ? excess : 1;
-  const [width, height] = [w, h].map((side) => Math.max(1, Math.round(side / shrink)));
+  // Sampling needs two pixels each way.
+  const [width, height] = [w, h].map((side) => Math.max(2, Math.round(side / shrink)));
   return warp(
     read(bitmap, { x, y, w, h }, { width, height }),
     mapQuad(outline, (p) => ({ x: ((p.x - x) * width) / w, y: ((p.y - y) * height) / h })),

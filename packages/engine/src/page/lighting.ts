@@ -1,4 +1,3 @@
-import { clamp } from '../geometry/quad';
 import { createGrid, type Grid, inCells, mapGrid, quantile, spreadRow } from '../image/grid';
 import {
   type ColourRaster,
@@ -9,11 +8,11 @@ import {
   pixelsOf,
 } from '../image/raster';
 import type { Size } from '../model/plane';
-import { estimateWhite } from './paper';
+import { estimateWhite, grainOf, PAPER_CELLS } from './paper';
 
 /** How a page's levels are stretched once its paper is even. Levels are shares of the paper's. */
 export interface Tone {
-  /** Anything lighter becomes pure white. Grainy paper lowers it. */
+  /** Anything lighter becomes pure white.  */
   white: number;
   /** The darkest ink becomes black, if it is no lighter than this. */
   black: number;
@@ -21,7 +20,6 @@ export interface Tone {
   gamma: number;
 }
 
-const CELLS = 50_000;
 /** Steps of the tone table from black to paper. */
 const PAPER = 1024;
 const DIMMEST_PAPER = 32;
@@ -33,7 +31,7 @@ interface Correction {
 }
 
 function cellSize({ width, height }: Size): number {
-  return Math.ceil(Math.sqrt((width * height) / CELLS));
+  return Math.ceil(Math.sqrt((width * height) / PAPER_CELLS));
 }
 
 /** One channel of each cell, from at most 4×4 of its pixels. */
@@ -77,17 +75,22 @@ function planCorrections(
   const darkest = cells.map(
     (measured, c) => mapGrid(measured.darkest, (level, i) => level / paper[c].data[i]).data,
   );
-  const white = tone.white * clamp(quantile(darkest[channels.length >> 1], 0.7), 0.92, 1);
+  // Near 1 on a page of text, and far less on a picture, which deepening would only make murky.
+  const blankness = Math.min(1, quantile(darkest[channels.length >> 1], 0.7));
+  const gamma = tone.gamma ** (blankness ** 2);
   return paper.map((levels, c) => {
     const black = Math.min(tone.black, 0.8 * quantile(darkest[c], 0.005));
     const table = new Uint8ClampedArray((PAPER * 256) / DIMMEST_PAPER).fill(255);
     for (let i = 0; i < PAPER; i++) {
-      table[i] = 255 * Math.max(0, (i / PAPER - black) / (white - black)) ** tone.gamma;
+      table[i] = 255 * Math.max(0, (i / PAPER - black) / (tone.white - black)) ** gamma;
     }
-    return {
-      table,
-      gains: mapGrid(levels, (level) => (PAPER << 8) / Math.max(level, DIMMEST_PAPER)),
-    };
+    // Grain is the same in shadow as in light, so there it reaches a larger share below the paper.
+    const grain = 2.5 * grainOf(cells[c].light, cells[c].darkest);
+    const gains = mapGrid(
+      levels,
+      (level) => (PAPER << 8) / Math.max(level - grain, 0.85 * level, DIMMEST_PAPER),
+    );
+    return { table, gains };
   });
 }
 

@@ -1,7 +1,9 @@
 import { clamp } from '../geometry/quad';
-import { blur, close, createGrid, fillGaps, type Grid, quantile } from '../image/grid';
+import { blur, close, createGrid, fillGaps, type Grid, quantile, sampleOf } from '../image/grid';
 import { findBarePaper, saturation } from './bare';
 
+/** The estimate works on up to this many cells, each about a millimetre of A4. */
+export const PAPER_CELLS = 50_000;
 /** Half the width of the widest stroke, in cells. */
 const STROKE_RADIUS = 3;
 /** No shadow leaves less than this share of the light. */
@@ -11,7 +13,10 @@ const LAMP_CAST = 0.4;
 /** A page with no white on it is not brightened past this. */
 const DIMMEST_WHITE = 180;
 /** The ground of a card or a picture is seldom its lightest part. */
-const HEADROOM = 1.1;
+const HEADROOM = 1.06;
+
+/** More than this many levels is not grain but print that fills the page. */
+const COARSEST_GRAIN = 5;
 
 /** Rises from 0 to 1 as the value goes from one bound to the other. */
 function ramp(value: number, from: number, to: number): number {
@@ -31,7 +36,11 @@ export function estimateWhite(means: Grid[]): Grid[] {
   const channels = means.map((channel) => close(channel, STROKE_RADIUS));
   const brightest = Math.max(...channels.map(({ data }) => quantile(data, 0.99)));
   const exposure = Math.max(brightest, DIMMEST_WHITE);
-  const paper = findBarePaper(channels, DEEPEST_SHADOW * Math.max(brightest, 128));
+  const paper = findBarePaper(
+    channels,
+    means[means.length >> 1],
+    DEEPEST_SHADOW * Math.max(brightest, 100),
+  );
   if (!paper) return channels.map((channel) => createGrid(channel, HEADROOM * exposure));
 
   const { cells, share, colour } = paper;
@@ -49,4 +58,16 @@ export function estimateWhite(means: Grid[]): Grid[] {
     }
   }
   return light;
+}
+
+/** How many levels the darkest point of a blank cell lies below its mean. */
+export function grainOf(mean: Grid, darkest: Grid): number {
+  const dips = sampleOf(darkest.data);
+  return Math.min(
+    COARSEST_GRAIN,
+    quantile(
+      sampleOf(mean.data).map((level, i) => level - dips[i]),
+      0.1,
+    ),
+  );
 }

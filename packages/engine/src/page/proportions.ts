@@ -15,10 +15,12 @@ const SNAP = 0.018;
 
 /** A phone's main camera, in long edges of its picture: 26 mm on film. */
 export const USUAL_FOCAL_LENGTH = 0.76;
-/** How far lenses stray from that, as a logarithm. */
-const LENS_SPREAD = 0.2;
+/** How far most lenses stray from that, as a logarithm. A few stray much further. */
+const LENS_SPREAD = 0.1;
 /** How far corners stray from the truth, in long edges of the picture. */
 const CORNER_SPREAD = 0.001;
+/** Lenses whose costs differ by less than this cannot be told apart. */
+const AS_LIKELY = 0.7;
 
 /** The cosine of the angle between the page's sides, and their ratio, if the lens was this one. */
 export function shapeSeen(
@@ -53,15 +55,20 @@ function skewSpread(outline: Quad): number {
 function trueRatio(outline: Quad): number {
   const view = squareToQuad(outline);
   const spread = skewSpread(outline);
-  let best = { cost: Infinity, ratio: 1 };
-  for (let zoom = -0.8; zoom < 1.8; zoom += 0.01) {
+  const guesses = Array.from({ length: 260 }, (_, i) => {
+    const zoom = (i - 80) / 100;
     const { skew, ratio } = shapeSeen(view, USUAL_FOCAL_LENGTH * Math.exp(zoom));
-    const cost = (skew / spread) ** 2 + (zoom / LENS_SPREAD) ** 2;
-    if (cost < best.cost) best = { cost, ratio };
-  }
+    return { ratio, cost: (skew / spread) ** 2 + 3 * Math.log1p((zoom / LENS_SPREAD) ** 2) };
+  }).sort((a, b) => a.cost - b.cost);
+  const [best] = guesses;
   // With no perspective at all it is a scan or a plain crop, whose shape is exact already.
   if (Math.hypot(view[6], view[7]) < 1e-9) return best.ratio;
-  return STANDARD_RATIOS.find((ratio) => Math.abs(best.ratio / ratio - 1) < SNAP) ?? best.ratio;
+  const standards = guesses
+    .filter(({ cost }) => cost < best.cost + AS_LIKELY)
+    .flatMap(({ ratio }) =>
+      STANDARD_RATIOS.filter((standard) => Math.abs(ratio / standard - 1) < SNAP),
+    );
+  return standards[0] ?? best.ratio;
 }
 
 /** The page's true proportions, at the size that keeps all the detail that the photo has. */

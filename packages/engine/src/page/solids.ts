@@ -1,6 +1,7 @@
+import { clamp } from '../geometry/quad';
 import { close, dilate, erode, type Grid, halve, mapGrid, quantile } from '../image/grid';
 import { type Patch, patchesOf } from '../image/patches';
-import { estimateWhite } from './paper';
+import { estimateWhite, PAPER_CELLS } from './paper';
 import type { Survey } from './survey';
 
 // Shares of white. Under the first an area is always ink. Under the second it is, unless it carries
@@ -12,10 +13,12 @@ const TINTED = 0.82;
 /** In cells. Anything smaller is a stroke. */
 const SMALLEST_AREA = 9;
 
-/** Thresholds that fill large dark areas and keep light print on them, at half the survey's size. */
+/** Thresholds that fill large dark areas and keep light print on them. */
 export function solidThresholds(cells: Survey): Grid {
-  const [mean, slopes] = [halve(cells.mean), halve(cells.steepest).data];
-  const edges = halve(cells.edge, cells.steepest).data;
+  const coarsen: typeof halve = cells.mean.data.length > PAPER_CELLS ? halve : (grid) => grid;
+  const [mean, slopes] = [coarsen(cells.mean), coarsen(cells.steepest).data];
+  const edges = coarsen(cells.edge, cells.steepest).data;
+
   const [{ data: white }] = estimateWhite([mean]);
   const shades = mapGrid(mean, (level, i) => level / white[i]);
   const thresholds = mapGrid(mean, (_, i) => BLACK * white[i]);
@@ -49,5 +52,11 @@ export function solidThresholds(cells: Survey): Grid {
     );
   }
   for (const patch of patchesOf(mapGrid(shades, (shade) => +(shade < DARK)))) fill(patch, patch);
-  return dilate(thresholds, 1);
+  // Light print that is dimmer than the rest is cut at its own edge.
+  const ground = erode(mean, 1).data;
+  return mapGrid(dilate(thresholds, 1), (level, i) =>
+    edges[i] > 1.15 * ground[i] && slopes[i] > 0.08 * level
+      ? clamp(edges[i], 0.6 * level, level)
+      : level,
+  );
 }

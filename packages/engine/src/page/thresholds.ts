@@ -9,6 +9,7 @@ import {
   quantile,
   valueAt,
 } from '../image/grid';
+import { grainOf } from './paper';
 import { solidThresholds } from './solids';
 import type { Survey } from './survey';
 
@@ -16,7 +17,9 @@ import type { Survey } from './survey';
 
 /** The side of a neighbourhood, in cells. */
 const BLOCK = 5;
-/** Even on the dirtiest paper, a mark with this share of the page's full ink is ink. */
+/** Nothing of less depth is ever ink. */
+const FAINTEST = 0.08;
+/** Even on the dirtiest paper, a mark with this share of the page's usual ink is ink. */
 const SURELY_INK = 0.55;
 /** Next to strong ink, anything under this share of it is glow or show-through. */
 const GLOW = 0.27;
@@ -29,13 +32,28 @@ interface Limits {
   slope: number;
 }
 
+/** The usual peak of the neighbourhoods that hold any ink, which a picture or a heading cannot sway. */
+function usualPeak(grid: Grid): number {
+  const { data } = peaks(grid, 2 * BLOCK);
+  const blank = 0.25 * quantile(data, 0.99);
+  return quantile(
+    data.filter((peak) => peak >= blank),
+    0.5,
+  );
+}
+
 /** Clean paper lets faint pencil through. The more mottled it is, the more is asked of ink. */
 function inkLimits(depths: Grid, slopes: Grid, dips: Grid): Limits {
+  const ink = usualPeak(depths);
   const mottle = quantile(peaks(dips, BLOCK).data, 0.1);
-  const [fullDepth, fullSlope] = [depths, slopes].map(({ data }) => quantile(data, 0.98));
-  const faintest = clamp(3.5 * mottle + 0.1 * fullDepth, 0.06, 0.35);
-  const share = Math.min(SURELY_INK, (18 * mottle) / Math.max(fullDepth, faintest));
-  return { faintest, depth: Math.max(1.5 * faintest, share * fullDepth), slope: share * fullSlope };
+  // On a page full of print the print itself passes for mottle, so the ink bounds each limit.
+  const faintest = clamp(3.5 * mottle + 0.1 * ink, FAINTEST, Math.max(FAINTEST, 0.45 * ink));
+  const share = Math.min(SURELY_INK, 28 * mottle);
+  return {
+    faintest,
+    depth: Math.max(1.5 * faintest, share * ink),
+    slope: share * usualPeak(slopes),
+  };
 }
 
 /** Cuts each stroke where its edge is steepest, against whatever ground it lies on. */
@@ -49,19 +67,22 @@ function strokeThresholds({ mean, darkest, steepest, edge }: Survey): Grid {
     slopes.data[i] = Math.min(1.5, steepest.data[i] / (ground[i] + 1));
   }
   const limits = inkLimits(depths, slopes, dips);
+  // The deepest dip that grain makes. It counts for more where the page is dim.
+  const grain = 4 * grainOf(mean, darkest);
 
   const [depth, slope] = [dilate(depths, 1).data, dilate(slopes, 1).data];
   const nearby = blur(dilate(peaks(depths, BLOCK), 2));
   for (let y = 0, i = 0; y < mean.height; y++) {
     for (let x = 0; x < mean.width; x++, i++) {
-      if (depth[i] < limits.depth || slope[i] < limits.slope) {
-        thresholds.data[i] = ground[i] * (1 - Math.max(limits.depth, 1.2 * depth[i]));
+      const least = Math.max(limits.depth, grain / (ground[i] + 1));
+      if (depth[i] < least || slope[i] < limits.slope) {
+        thresholds.data[i] = ground[i] * (1 - Math.max(least, 1.2 * depth[i]));
         continue;
       }
       // A crisp stroke is cut a little outside its edge, so that its thin parts hold together.
-      const cut = depthOf(edge.data[i], i) * (1.1 - 0.3 * Math.min(1.3, slope[i] / depth[i]));
+      const cut = depthOf(edge.data[i], i) * (1.15 - 0.3 * Math.min(1.3, slope[i] / depth[i]));
       const glow = GLOW * valueAt(nearby, x / BLOCK - 0.5, y / BLOCK - 0.5);
-      thresholds.data[i] = ground[i] * (1 - Math.max(limits.faintest, cut, glow));
+      thresholds.data[i] = ground[i] * (1 - Math.max(limits.faintest, least / 2, cut, glow));
     }
   }
   return thresholds;
@@ -71,9 +92,10 @@ function strokeThresholds({ mean, darkest, steepest, edge }: Survey): Grid {
 export function chooseThresholds(cells: Survey): Grid {
   const [thresholds, solids] = [strokeThresholds(cells), solidThresholds(cells)];
   const { width, height, data } = thresholds;
+  const halved = +(solids.data.length < data.length);
   for (let y = 0, i = 0; y < height; y++) {
     for (let x = 0; x < width; x++, i++) {
-      data[i] = Math.max(data[i], solids.data[(y >> 1) * solids.width + (x >> 1)]);
+      data[i] = Math.max(data[i], solids.data[(y >> halved) * solids.width + (x >> halved)]);
     }
   }
   return thresholds;

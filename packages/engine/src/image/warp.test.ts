@@ -1,0 +1,47 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { project, squareToQuad } from '../geometry/homography';
+import { clamp, FULL_FRAME, mapQuad } from '../geometry/quad';
+import { createColour, OPAQUE, pixelsOf, toGrey } from './raster';
+import { warpColour, warpGrey } from './warp';
+
+/** Red is the column and green the row. */
+const source = createColour({ width: 256, height: 256 });
+pixelsOf(source).forEach((_, i, pixels) => (pixels[i] = OPAQUE | i));
+const size = { width: 301, height: 40 };
+
+test('each pixel comes from where squareToQuad says, or from the nearest edge', () => {
+  const shifts = fc.array(fc.integer({ min: -30, max: 30 }), { minLength: 8, maxLength: 8 });
+  fc.assert(
+    fc.property(shifts, (shift) => {
+      const outline = mapQuad(FULL_FRAME, ({ x, y }, i) => ({
+        x: 256 * x + shift[i],
+        y: 256 * y + shift[i + 4],
+      }));
+      const map = squareToQuad(outline);
+      const colour = warpColour(source, outline, size);
+      const [grey, expected] = [warpGrey(toGrey(source), outline, size).data, toGrey(colour).data];
+      let worst = 0;
+      for (let i = 0; i < grey.length; i++) {
+        const { x, y } = project(map, {
+          x: ((i % size.width) + 0.5) / size.width,
+          y: (Math.floor(i / size.width) + 0.5) / size.height,
+        });
+        const errors = [x, y].map((at, c) =>
+          Math.abs(colour.data[4 * i + c] - clamp(at - 0.5, 0, 255)),
+        );
+        worst = Math.max(worst, ...errors, Math.abs(grey[i] - expected[i]));
+      }
+      expect(worst).toBeLessThanOrEqual(1);
+    }),
+    { seed: 1, numRuns: 20 },
+  );
+});
+
+test('a full frame at its own size is copied exactly', () => {
+  const outline = mapQuad(FULL_FRAME, ({ x, y }) => ({ x: 256 * x, y: 256 * y }));
+  expect(
+    warpColour(source, outline, source).data.every((level, i) => level === source.data[i]),
+  ).toBe(true);
+});
