@@ -11,7 +11,6 @@ import {
 import type { ArchiveReading, ArchiveWriting, Exchange } from '../model/archive';
 import type { Bytes } from '../model/bytes';
 import type { RangedFile } from '../model/intake';
-import { joinBytes } from '../pdf/bytes';
 
 configure({ useWebWorkers: false });
 
@@ -49,21 +48,19 @@ class BlockReader extends Reader<RangedFile> {
 }
 
 export async function writeArchive({ exchange, write }: ArchiveWriting): Promise<void> {
-  const waiting: Bytes[] = [];
-  let waitingBytes = 0;
-
-  function flush(): Promise<void> {
-    waitingBytes = 0;
-    return write(joinBytes(...waiting.splice(0)));
-  }
-
+  let block = new Uint8Array(BLOCK_BYTES);
+  let filled = 0;
   const sink = new WritableStream<Bytes>({
     async write(bytes) {
-      waiting.push(bytes);
-      waitingBytes += bytes.length;
-      if (waitingBytes >= BLOCK_BYTES) await flush();
+      if (filled + bytes.length > block.length) {
+        await write(block.slice(0, filled));
+        block = new Uint8Array(Math.max(BLOCK_BYTES, bytes.length));
+        filled = 0;
+      }
+      block.set(bytes, filled);
+      filled += bytes.length;
     },
-    close: flush,
+    close: () => write(block.slice(0, filled)),
   });
   const zip = new ZipWriter(sink);
   await serve(exchange, async ({ name, bytes }) => {
