@@ -1,5 +1,5 @@
 import { squareToQuad } from '../geometry/homography';
-import { isConvex, mapQuad, polygonArea } from '../geometry/quad';
+import { FULL_FRAME, isConvex, mapQuad, polygonArea } from '../geometry/quad';
 import { longEdgeOf } from '../image/raster';
 import type { Point, Quad, Size } from '../model/plane';
 import { shapeSeen, USUAL_FOCAL_LENGTH } from '../page/proportions';
@@ -21,10 +21,14 @@ export interface Candidate {
   sides: Side[];
   /** The shape of the real thing that would look like this. */
   shape: ReturnType<typeof shapeSeen>;
+}
+
+interface Entry {
+  candidate: Candidate;
   promise: number;
 }
 
-const SHORTLIST = 60;
+const SHORTLIST = 100;
 const SHORTEST_SIDE = 24;
 const FAINTEST_SIDE = 0.15;
 /** In shares of the picture: the least area, and how far a corner may lie out of view. */
@@ -36,6 +40,21 @@ const SHARPEST_CORNER = 0.75;
 /** A candidate's promise is up to 1 for each side, adjusted by these. */
 const WORTH = { border: 0.25, overrun: -0.35, print: 1.5, skew: -2.5 };
 const LEAST_PROMISE = 1;
+
+/** The outline that four rails enclose, if they run clockwise and could hold a page. */
+function outlineAlong(rails: Rail[], scene: Size): Candidate | null {
+  const { width, height } = scene;
+  const sides = rails.map((rail, i) => ({
+    rail,
+    from: crossing(rail.line, rails[(i + 3) % 4].line),
+    to: crossing(rail.line, rails[(i + 1) % 4].line),
+  }));
+  const corners = mapQuad(FULL_FRAME, (_, i) => pointOn(rails[i].line, sides[i].from));
+  if (!isConvex(corners) || polygonArea(corners) < SMALLEST_AREA * width * height) return null;
+  const centred = mapQuad(corners, ({ x, y }) => ({ x: x - width / 2, y: y - height / 2 }));
+  const shape = shapeSeen(squareToQuad(centred), USUAL_FOCAL_LENGTH * longEdgeOf(scene));
+  return { corners, sides, shape };
+}
 
 /** How strongly the edge runs on past the side's corners, where a page's edge would stop. */
 export function overrun(rail: Rail, from: number, to: number): number {
@@ -92,18 +111,6 @@ class Network {
     return count / KEY_SPOTS;
   }
 
-  corners([a, b, c, d]: number[]): Quad {
-    return [this.corner(a, d), this.corner(b, a), this.corner(c, b), this.corner(d, c)];
-  }
-
-  sides(loop: number[]): Side[] {
-    return loop.map((rail, i) => ({
-      rail: this.evidence.rails[rail],
-      from: this.along[rail][loop[(i + 3) % 4]],
-      to: this.along[rail][loop[(i + 1) % 4]],
-    }));
-  }
-
   private corner(a: number, b: number): Point {
     return pointOn(this.evidence.rails[a].line, this.along[a][b]);
   }
@@ -132,25 +139,21 @@ class Network {
 
 /** Tries every loop of four rails, and keeps those that deserve a closer look. */
 export function proposeOutlines(evidence: Evidence): Candidate[] {
-  const { width, height } = evidence.scene;
-  const focal = USUAL_FOCAL_LENGTH * longEdgeOf(evidence.scene);
+  const { rails, scene } = evidence;
   const network = new Network(evidence);
-  const shortlist: Candidate[] = [];
+  const shortlist: Entry[] = [];
   let bar = LEAST_PROMISE;
 
   function consider(loop: number[], worth: number): void {
-    if (!isConvex(network.corners(loop))) loop.reverse();
-    const corners = network.corners(loop);
-    if (!isConvex(corners) || polygonArea(corners) < SMALLEST_AREA * width * height) return;
-    const centred = mapQuad(corners, ({ x, y }) => ({ x: x - width / 2, y: y - height / 2 }));
-    const shape = shapeSeen(squareToQuad(centred), focal);
-    const promise = worth + WORTH.skew * Math.abs(shape.skew);
-    if (promise <= bar) return;
-    shortlist.push({ corners, sides: network.sides(loop), shape, promise });
+    const around = loop.map((rail) => rails[rail]);
+    const candidate = outlineAlong(around, scene) ?? outlineAlong(around.reverse(), scene);
+    if (!candidate) return;
+    const promise = worth + WORTH.skew * Math.abs(candidate.shape.skew);
+    if (promise > bar) shortlist.push({ candidate, promise });
     if (shortlist.length === 2 * SHORTLIST) bar = trim()[SHORTLIST - 1].promise;
   }
 
-  function trim(): Candidate[] {
+  function trim(): Entry[] {
     shortlist.sort((a, b) => b.promise - a.promise).splice(SHORTLIST);
     return shortlist;
   }
@@ -171,8 +174,8 @@ export function proposeOutlines(evidence: Evidence): Candidate[] {
 
   // Each loop is met once: from its lowest rail, towards the lower of that rail's two neighbours.
   network.meets.forEach((others, a) => {
-    if (evidence.rails[a].isBorder) return;
+    if (rails[a].isBorder) return;
     for (const b of others) for (const d of others) if (a < b && b < d) close(d, a, b);
   });
-  return trim();
+  return trim().map(({ candidate }) => candidate);
 }

@@ -1,10 +1,10 @@
 import { invert, project, squareToQuad } from '../geometry/homography';
 import { clamp, polygonArea } from '../geometry/quad';
-import type { Point } from '../model/plane';
+import type { Point, Quad } from '../model/plane';
 import { STANDARD_RATIOS } from '../page/proportions';
 import { overrun, type Candidate, type Side } from './candidates';
 import type { Evidence } from './evidence';
-import { depthInside, pointOn, sidesOf } from './line';
+import { depthInside, offsetFrom, pointOn, sidesOf } from './line';
 import { meanOf, saturate } from './numbers';
 import { KEY_SPOTS, PRINT_CELL } from './print';
 import { WHITE, type Scene } from './scene';
@@ -31,16 +31,19 @@ interface SurfaceCues {
   weakestContrast: number;
   /** How near it is to being the brightest thing in view, and colourless. */
   white: number;
+  /** How much of the inside is one even surface, print aside. */
+  smooth: number;
 }
 
 interface PrintCues {
-  /** The shares of the key print and of all print that lie inside. */
+  /** The share of the key print that lies inside. */
   keyPrint: number;
-  allPrint: number;
   /** How thickly the inside is printed. */
   density: number;
   /** Print that lies just outside. */
   cutPrint: number;
+  /** Print on the sides themselves, where a page has its margins. */
+  crossedPrint: number;
   /** Whether rules and lines of text run parallel to the sides. */
   aligned: number;
 }
@@ -100,6 +103,19 @@ function contrast(a: Colour, b: Colour): number {
 
 const RIM_STOPS = Array.from({ length: 12 }, (_, i) => (i + 0.5) / 12);
 
+const BODY_STOPS = [0.1, 0.26, 0.42, 0.58, 0.74, 0.9].flatMap((y, _, all) =>
+  all.map((x) => ({ x, y })),
+);
+
+function smoothness(scene: Scene, corners: Quad): number {
+  const toScene = squareToQuad(corners);
+  return meanOf(BODY_STOPS, (stop) => {
+    const { x, y } = project(toScene, stop);
+    const change = contrast(colourAt(scene, { x, y }), colourAt(scene, { x: x + 4, y: y + 3 }));
+    return 1 - saturate(change, 0.08);
+  });
+}
+
 function surfaceCues({ corners, sides }: Candidate, { scene }: Evidence): SurfaceCues {
   const rims = sidesOf(corners).flatMap((line, i) => {
     const { rail, from, to } = sides[i];
@@ -118,6 +134,7 @@ function surfaceCues({ corners, sides }: Candidate, { scene }: Evidence): Surfac
     meanOf(rims, (rim) => meanOf(rim, measure));
   return {
     lighter: around(({ inside, outside }) => saturate(inside.light - outside.light, 6)),
+    smooth: smoothness(scene, corners),
     weakestContrast: Math.min(
       ...rims.map((rim) =>
         meanOf(rim, ({ inside, beyond }) => saturate(contrast(inside, beyond), 0.08)),
@@ -146,17 +163,20 @@ function alignment({ corners, shape }: Candidate, { rules }: Evidence): number {
 function printCues(candidate: Candidate, evidence: Evidence): PrintCues {
   const { print, keyPrint } = evidence;
   const lines = sidesOf(candidate.corners);
-  let [inside, cut] = [0, 0];
+  const seen = lines.filter((_, i) => !candidate.sides[i].rail.isBorder);
+  const seenLength = meanOf(candidate.sides, ({ from, to }) => Math.abs(to - from)) * seen.length;
+  let [inside, crossed, cut] = [0, 0, 0];
   for (const spot of print) {
     const depth = depthInside(lines, spot) / PRINT_CELL;
     if (depth > 0.5) inside++;
-    else if (depth < -0.5 && depth > -5) cut++;
+    else if (depth < -0.5) cut += Number(depth > -5);
+    else crossed += Number(seen.some((line) => offsetFrom(line, spot) < PRINT_CELL / 2));
   }
   return {
     keyPrint: keyPrint.filter((spot) => depthInside(lines, spot) > 2).length / KEY_SPOTS,
-    allPrint: inside / (print.length + 10),
     density: saturate((inside * PRINT_CELL ** 2) / polygonArea(candidate.corners), 0.1),
     cutPrint: cut / (inside + cut + 5),
+    crossedPrint: saturate((crossed * PRINT_CELL) / seenLength, 0.3),
     aligned: alignment(candidate, evidence),
   };
 }

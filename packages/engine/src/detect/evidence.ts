@@ -3,7 +3,7 @@ import type { ColourRaster } from '../image/raster';
 import type { Point } from '../model/plane';
 import { findEdges } from './edges';
 import { offsetFrom, sidesOf, type Line } from './line';
-import { findPrint, KEY_SPOTS, sampleKeyPrint } from './print';
+import { findPrint, KEY_SPOTS, PRINT_CELL, sampleKeyPrint } from './print';
 import { Rail } from './rail';
 import { readScene, type Scene } from './scene';
 import { joinStrokes, traceStrokes, type Stroke } from './strokes';
@@ -19,15 +19,27 @@ export interface Evidence {
 }
 
 const RAILS = 56;
-const SHORTEST_RULE = 8;
+const SHORTEST_RULE = 5;
 
 /** What a fine stroke counts for beside a step between surfaces, as most of them are print. */
 const FINE_WEIGHT = 0.3;
+/** What a mark away from print counts for as a rule: it may be a pen or a cable. */
+const STRAY_WEIGHT = 0.3;
 
 /** A page's side does not run through its print, so a line that does counts for less. */
 function clearance(line: Line, keyPrint: Point[]): number {
   const right = keyPrint.filter((spot) => offsetFrom(line, spot) > 0).length;
   return Math.max(0.3, 1 - (2 * Math.min(right, keyPrint.length - right)) / KEY_SPOTS);
+}
+
+function isAmong({ x, y }: Point, print: Point[]): boolean {
+  return print.some(
+    (spot) => Math.abs(spot.y - y) < PRINT_CELL && Math.abs(spot.x - x) < PRINT_CELL,
+  );
+}
+
+function scaled({ line, from, to, weight }: Stroke, factor: number): Stroke {
+  return { line, from, to, weight: weight * factor };
 }
 
 export function gatherEvidence(picture: ColourRaster): Evidence {
@@ -37,15 +49,7 @@ export function gatherEvidence(picture: ColourRaster): Evidence {
   const steps = findEdges(scene.bare, scene);
   const fine = findEdges([scene.grey], scene);
   const marks = traceStrokes(fine);
-  const strokes = [
-    ...traceStrokes(steps),
-    ...marks.map(({ line, from, to, weight }) => ({
-      line,
-      from,
-      to,
-      weight: weight * FINE_WEIGHT,
-    })),
-  ];
+  const strokes = [...traceStrokes(steps), ...marks.map((mark) => scaled(mark, FINE_WEIGHT))];
   const rails = joinStrokes(strokes, RAILS * 4)
     .map(({ line, weight }) => ({ line, weight: weight * clearance(line, keyPrint) }))
     .sort((a, b) => b.weight - a.weight)
@@ -54,6 +58,8 @@ export function gatherEvidence(picture: ColourRaster): Evidence {
   for (const border of sidesOf(scaleQuad(FULL_FRAME, scene))) {
     rails.push(new Rail(border, steps, fine, true));
   }
-  const rules = marks.filter(({ weight }) => weight > SHORTEST_RULE);
+  const rules = marks
+    .filter(({ weight }) => weight > SHORTEST_RULE)
+    .map((mark) => scaled(mark, isAmong(mark.line, print) ? 1 : STRAY_WEIGHT));
   return { scene, print, keyPrint, rules, rails };
 }

@@ -6,8 +6,11 @@ import type { Scene } from './scene';
 export const PRINT_CELL = 6;
 
 /** The least fine detail in print, as a share of the brightness. Light print must be bolder. */
-const FAINTEST_DARK = 0.022;
-const FAINTEST_LIGHT = 0.11;
+const FAINTEST_DARK = 0.017;
+const FAINTEST_LIGHT = 0.09;
+
+/** The least share of a square's slope that lies in its calmest direction. */
+const LEAST_SPREAD = 0.25;
 
 /** Ink is a minority on its paper, which skews the levels. Noise and grain do not. */
 const LEAST_SKEW = 0.45;
@@ -33,8 +36,9 @@ function isPrinted(picture: ColourRaster, scene: Scene, left: number, top: numbe
   for (let y = top * 2; y < top * 2 + side; y++) {
     for (let p = (y * width + left * 2) * 4 + 1, end = p + side * 4; p < end; p += 4) {
       const green = data[p];
-      const dx = data[p + 4] - green;
-      const dy = data[p + width * 4] - green;
+      // The two diagonals share a centre, so a slanted line shows no slope along itself.
+      const dx = data[p + width * 4 + 4] - green;
+      const dy = data[p + width * 4] - data[p + 4];
       xx += dx * dx;
       xy += dx * dy;
       yy += dy * dy;
@@ -46,12 +50,13 @@ function isPrinted(picture: ColourRaster, scene: Scene, left: number, top: numbe
   const count = side * side;
   const mean = sum / count;
   // The slope in the direction where it is least: letters have it every way, a crack or an edge not.
-  const detail = Math.sqrt((xx + yy - Math.sqrt((xx - yy) ** 2 + 4 * xy * xy)) / 2 / count);
+  const detail = Math.sqrt((xx + yy - Math.sqrt((xx - yy) ** 2 + 4 * xy * xy)) / 4 / count);
   const contrast = detail / (mean + 40);
-  if (contrast < FAINTEST_DARK) return false;
+  if (contrast < FAINTEST_DARK || detail < LEAST_SPREAD * Math.sqrt((xx + yy) / 2 / count))
+    return false;
   const variance = squares / count - mean * mean;
   const skew = (cubes / count - 3 * mean * variance - mean ** 3) / variance ** 1.5;
-  if (skew > LEAST_SKEW) return contrast > FAINTEST_LIGHT;
+  if (skew > 2 * LEAST_SKEW) return contrast > FAINTEST_LIGHT;
   return skew < -LEAST_SKEW && detail > 1.5 * roughness(scene, left, top);
 }
 

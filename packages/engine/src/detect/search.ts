@@ -17,38 +17,40 @@ type Weights = Partial<Cues>;
 
 /** Which of a picture's outlines is its page. Like the next, it was fitted to labelled photos. */
 const RANKING: Weights = {
-  borders: -8,
-  edge: 8,
-  step: 4,
-  weakestStep: 5,
-  meeting: 8,
-  worstOverrun: -7,
+  borders: -8.5,
+  edge: 8.5,
+  weakestStep: 6.5,
+  meeting: 8.5,
+  worstOverrun: -7.5,
   stripe: -4.5,
-  lighter: 4,
-  weakestContrast: 4.5,
-  white: 3,
-  keyPrint: 8,
-  cutPrint: -8,
-  aligned: 10,
-  skew: -3,
-  standardShape: 3,
-  offCentre: -4,
+  lighter: 3.5,
+  weakestContrast: 5,
+  white: 6,
+  keyPrint: 7,
+  cutPrint: -7,
+  crossedPrint: -2,
+  aligned: 12,
+  skew: -3.5,
+  standardShape: 2.5,
+  offCentre: -6,
 };
 
 /** Whether the best outline is a page at all: the odds, as a logarithm, are this sum less the bar. */
 const LIKENESS: Weights = {
-  borders: -2.3,
-  step: 11.5,
-  worstOverrun: -4,
+  borders: -2,
+  step: 11,
+  worstOverrun: -2.5,
   lighter: 1,
-  white: 4,
-  keyPrint: 4,
-  density: 2,
-  cutPrint: -3,
+  white: 1,
+  smooth: 4.5,
+  keyPrint: 6,
+  density: 1.5,
+  cutPrint: -6,
+  crossedPrint: -6,
   standardShape: 1.5,
-  offCentre: -13,
+  offCentre: -12,
 };
-const LIKENESS_BAR = 11.5;
+const LIKENESS_BAR = 12.5;
 
 /** The head start of the outline already on screen, so that a near tie does not make it jump. */
 const LOYALTY = 30;
