@@ -22,6 +22,8 @@ const TINT = 0.93;
 const DARK_PANEL = 0.45;
 /** So many times lighter is another ink, and not just more light. */
 const LIGHTER = 1.2;
+/** A page with this share of bare paper is no card or picture. */
+const PLAIN_PAGE = 0.8;
 
 export interface BarePaper {
   /** 1 where the page is paper with nothing on it but strokes. */
@@ -105,6 +107,19 @@ function addPatch(paper: BarePaper, patch: Patch, channels: Grid[]): void {
   paper.share += added / cells.data.length;
 }
 
+/** What borders paper with no sharp outline is a shadow, unless it is an island darker than it. */
+function addHardShadows(paper: BarePaper, steps: Grid, channels: Grid[], expected: Grid[]): void {
+  const rim = dilate(paper.cells, 1);
+  const soft = mapGrid(steps, (step, i) => +(step < HARD_SHADOW_STEP && paper.cells.data[i] === 0));
+  for (const patch of patchesOf(soft)) {
+    const darker = channels.some((channel, c) =>
+      [meanOver, leastOver].every((over) => over(channel, patch) < 0.97 * over(expected[c], patch)),
+    );
+    const island = darker && !touchesEdge(steps, patch);
+    if (!island && meanOver(rim, patch) > 0) addPatch(paper, patch, channels);
+  }
+}
+
 /** Tells paper, lit or in shadow, from pictures and tints. `channels` have their strokes erased. */
 export function findBarePaper(
   channels: Grid[],
@@ -112,7 +127,6 @@ export function findBarePaper(
   darkest: number,
 ): BarePaper | null {
   const steps = measureSteps(channels, darkest);
-
   const [main, ...others] = rankPatches(channels, steps, withStrokes);
   if (!main) return null;
 
@@ -131,20 +145,7 @@ export function findBarePaper(
     if (Math.min(...light) > (panel ? DARK_PANEL : TINT)) addPatch(paper, patch, channels);
   }
 
-  // On a plain page, what has no sharp outline is a shadow, unless it is a dark island.
-  if (paper.share > 0.8) {
-    const rim = dilate(cells, 1);
-    const soft = mapGrid(steps, (step, i) => +(step < HARD_SHADOW_STEP && cells.data[i] === 0));
-    for (const patch of patchesOf(soft)) {
-      const hollow = channels.some(
-        (channel, c) =>
-          meanOver(channel, patch) < 0.97 * meanOver(expected[c], patch) &&
-          leastOver(channel, patch) < 0.97 * leastOver(expected[c], patch),
-      );
-      if (meanOver(rim, patch) > 0 && (!hollow || touchesEdge(cells, patch)))
-        addPatch(paper, patch, channels);
-    }
-  }
+  if (paper.share > PLAIN_PAGE) addHardShadows(paper, steps, channels, expected);
   // A gap too narrow to hold a picture is only the edge of a shadow.
   return { ...paper, cells: close(cells, 2 * CLEARANCE) };
 }

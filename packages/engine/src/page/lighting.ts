@@ -38,11 +38,11 @@ function cellSize({ width, height }: Size): number {
 function measureCells(
   page: GreyRaster | ColourRaster,
   channel: number,
-): { light: Grid; darkest: Grid } {
+): { mean: Grid; darkest: Grid } {
   const { width, height, data } = page;
   const cell = cellSize(page);
   const depth = data.length / (width * height);
-  const [light, darkest] = [createGrid(inCells(page, cell)), createGrid(inCells(page, cell))];
+  const [mean, darkest] = [createGrid(inCells(page, cell)), createGrid(inCells(page, cell))];
   const step = Math.ceil(cell / 4);
   for (let top = 0, i = 0; top < height; top += cell) {
     const bottom = Math.min(top + cell, height);
@@ -58,11 +58,11 @@ function measureCells(
           least = lesser(least, level);
         }
       }
-      light.data[i] = sum / count;
+      mean.data[i] = sum / count;
       darkest.data[i] = least;
     }
   }
-  return { light, darkest };
+  return { mean, darkest };
 }
 
 function planCorrections(
@@ -71,7 +71,7 @@ function planCorrections(
   tone: Tone,
 ): Correction[] {
   const cells = channels.map((channel) => measureCells(page, channel));
-  const paper = estimateWhite(cells.map(({ light }) => light));
+  const paper = estimateWhite(cells.map(({ mean }) => mean));
   const darkest = cells.map(
     (measured, c) => mapGrid(measured.darkest, (level, i) => level / paper[c].data[i]).data,
   );
@@ -85,7 +85,7 @@ function planCorrections(
       table[i] = 255 * Math.max(0, (i / PAPER - black) / (tone.white - black)) ** gamma;
     }
     // Grain is the same in shadow as in light, so there it reaches a larger share below the paper.
-    const grain = 2.5 * grainOf(cells[c].light, cells[c].darkest);
+    const grain = 2.5 * grainOf(cells[c].mean, cells[c].darkest);
     const gains = mapGrid(
       levels,
       (level) => (PAPER << 8) / Math.max(level - grain, 0.85 * level, DIMMEST_PAPER),

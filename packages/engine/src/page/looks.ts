@@ -19,12 +19,16 @@ import { CARD } from './proportions';
 import { sharpen } from './sharpen';
 import { stampBits } from './stamp';
 
+function enhance(page: ColourRaster): ColourRaster {
+  return sharpen(evenColours(page, { white: 0.96, black: 0.22, gamma: 1.35 }));
+}
+
 /** Each may change the page that it is given. */
 export const FILTERS: Record<Look, (page: ColourRaster) => ColourRaster> = {
   untouched: (page) => page,
   color: (page) => evenColours(page, { white: 0.98, black: 0.15, gamma: 1.15 }),
-  enhanced: (page) => sharpen(evenColours(page, { white: 0.96, black: 0.25, gamma: 1.4 })),
-  grayscale: (page) => toColour(toGrey(evenColours(page, { white: 0.96, black: 0.2, gamma: 1.3 }))),
+  enhanced: enhance,
+  grayscale: (page) => toColour(toGrey(enhance(page))),
   bw: (page) => toColour(unpackBits(binarise(toGrey(page)))),
 };
 

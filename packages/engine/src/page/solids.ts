@@ -13,7 +13,17 @@ const TINTED = 0.82;
 /** In cells. Anything smaller is a stroke. */
 const SMALLEST_AREA = 9;
 
-/** Thresholds that fill large dark areas and keep light print on them. */
+/** Most pages are only strokes on a light ground that has no step in it, and need no search. */
+export function mayHaveSolids({ width, data }: Grid): boolean {
+  for (let i = 0; i < data.length - 2 * width; i++) {
+    const beside = data[(i + 2) % width < 2 ? i : i + 2];
+    const step = Math.max(Math.abs(data[i] - beside), Math.abs(data[i] - data[i + 2 * width]));
+    if (data[i] < 255 * BLACK || step > (1 - TINTED) * data[i]) return true;
+  }
+  return false;
+}
+
+/** Thresholds that fill dark areas and keep light print on them. A large page gets half as many. */
 export function solidThresholds(cells: Survey): Grid {
   const coarsen: typeof halve = cells.mean.data.length > PAPER_CELLS ? halve : (grid) => grid;
   const [mean, slopes] = [coarsen(cells.mean), coarsen(cells.steepest).data];

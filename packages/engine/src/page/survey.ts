@@ -1,5 +1,5 @@
 import { clamp } from '../geometry/quad';
-import { createGrid, type Grid, inCells } from '../image/grid';
+import { close, createGrid, type Grid, inCells } from '../image/grid';
 import { greater, type GreyRaster, lesser } from '../image/raster';
 
 /** Cells are centred on every eighth pixel, so each byte of a packed row lies between four. */
@@ -8,6 +8,8 @@ export const CELL = 8;
 /** What each cell of a grey page holds. */
 export interface Survey {
   mean: Grid;
+  /** The mean with strokes erased. */
+  ground: Grid;
   darkest: Grid;
   /** The largest change of level over a few pixels. */
   steepest: Grid;
@@ -58,5 +60,5 @@ export function survey({ width, height, data }: GreyRaster): Survey {
       edge.data[i] = weighted / (4 * weights);
     }
   }
-  return { mean, darkest, steepest, edge };
+  return { mean, ground: close(mean, 2), darkest, steepest, edge };
 }

@@ -1,16 +1,7 @@
 import { clamp } from '../geometry/quad';
-import {
-  blur,
-  close,
-  createGrid,
-  dilate,
-  type Grid,
-  peaks,
-  quantile,
-  valueAt,
-} from '../image/grid';
+import { blur, createGrid, dilate, type Grid, peaks, quantile, valueAt } from '../image/grid';
 import { grainOf } from './paper';
-import { solidThresholds } from './solids';
+import { mayHaveSolids, solidThresholds } from './solids';
 import type { Survey } from './survey';
 
 // A depth is how much darker than the ground around it something is, from 0 to 1.
@@ -32,7 +23,7 @@ interface Limits {
   slope: number;
 }
 
-/** The usual peak of the neighbourhoods that hold any ink, which a picture or a heading cannot sway. */
+/** The median peak of the neighbourhoods that hold any ink. A picture or a heading cannot sway it. */
 function usualPeak(grid: Grid): number {
   const { data } = peaks(grid, 2 * BLOCK);
   const blank = 0.25 * quantile(data, 0.99);
@@ -57,8 +48,9 @@ function inkLimits(depths: Grid, slopes: Grid, dips: Grid): Limits {
 }
 
 /** Cuts each stroke where its edge is steepest, against whatever ground it lies on. */
-function strokeThresholds({ mean, darkest, steepest, edge }: Survey): Grid {
-  const ground = close(mean, 2).data;
+function strokeThresholds(cells: Survey): Grid {
+  const { mean, darkest, steepest, edge } = cells;
+  const ground = cells.ground.data;
   const depthOf = (level: number, i: number): number => 1 - (level + 1) / (ground[i] + 1);
   const [depths, slopes, dips, thresholds] = Array.from({ length: 4 }, () => createGrid(mean));
   for (let i = 0; i < ground.length; i++) {
@@ -90,7 +82,9 @@ function strokeThresholds({ mean, darkest, steepest, edge }: Survey): Grid {
 
 /** For each cell, the level under which a pixel is ink. */
 export function chooseThresholds(cells: Survey): Grid {
-  const [thresholds, solids] = [strokeThresholds(cells), solidThresholds(cells)];
+  const thresholds = strokeThresholds(cells);
+  if (!mayHaveSolids(cells.ground)) return thresholds;
+  const solids = solidThresholds(cells);
   const { width, height, data } = thresholds;
   const halved = +(solids.data.length < data.length);
   for (let y = 0, i = 0; y < height; y++) {
