@@ -2,7 +2,7 @@ import { MARKER_CENTRE } from '../../dev/scenes/page';
 import { seed } from '../support/browser-storage';
 import { addDocument } from '../support/documents';
 import { downloadsOf, openExportSheet, pressShare } from '../support/export-sheet';
-import { isDark, openImage, openPdf, shareOf } from '../support/pdf';
+import { isColoured, isDark, openImage, openPdf, shareOf } from '../support/pdf';
 import { button, expect, setHidden, test } from './fixtures';
 
 const MARKERS = ['#e00', '#0a0', '#00e'];
@@ -28,6 +28,24 @@ const temporaryFolders = (page) =>
     const outgoing = await root.getDirectoryHandle('outgoing', { create: true });
     return (await Array.fromAsync(outgoing.keys())).length;
   });
+
+test('check 3: a 3-page document set to grayscale exports at HD as 3 grey pages of 3300 px', async ({
+  page,
+}) => {
+  await openDocument(page, { pages: MARKED_PAGES });
+  await button(page, 'Edit page').click();
+  await page.getByRole('radio', { name: 'Grayscale' }).click();
+  await page.getByRole('checkbox', { name: 'Apply to all pages' }).click();
+  await button(page, 'Save').click();
+  await openExportSheet(page, 'PDF', 'HD');
+  const { pages } = await openPdf((await downloadsOf(page))[0].bytes);
+  expect(pages).toHaveLength(3);
+  for (const { images, pixels } of pages) {
+    expect(images).toMatchObject([{ height: 3300 }]);
+    expect(shareOf(pixels, isColoured)).toBe(0);
+    expect(shareOf(pixels, isDark, MARKER)).toBe(1);
+  }
+});
 
 test('check 4: a 3-page document exported as JPEG gives 3 image files', async ({ page }) => {
   await openDocument(page, { pages: MARKED_PAGES });
@@ -107,6 +125,32 @@ test('a locked document leaves as an encrypted PDF, or as JPEG only after a warn
   await downloadsOf(page, 1, () => button(page, 'Continue').click());
   await setHidden(page, true);
   await expect.poll(() => temporaryFolders(page)).toBe(0);
+});
+
+test('documents selected in the Library leave together, a locked one after its password', async ({
+  page,
+}) => {
+  await seed(page, async (library) => {
+    await addDocument(library, { title: 'Gas', pages: [MARKED_PAGES[0]] });
+    await addDocument(library, {
+      title: 'Visa',
+      password: 'abcd1',
+      pages: [{ ...MARKED_PAGES[1], status: 'pending' }],
+    });
+  });
+  await page.goto('/');
+  await button(page, 'Select').click();
+  await button(page, 'Select all').click();
+  await expect(await openExportSheet(page, 'Low')).toContainText('2 documents · 2 pages');
+  await pressShare(page);
+  await page.getByRole('textbox', { name: 'Password' }).fill('abcd1');
+  const downloads = await downloadsOf(page, 2, () => button(page, 'Continue').click());
+  const files = Object.fromEntries(downloads.map(({ name, bytes }) => [name, bytes]));
+  expect(numberOn((await openPdf(files['Gas.pdf'])).pages[0].pixels)).toBe(1);
+  await expect(openPdf(files['Visa.pdf'])).rejects.toThrow('No password given');
+  expect(numberOn((await openPdf(files['Visa.pdf'], { password: 'abcd1' })).pages[0].pixels)).toBe(
+    2,
+  );
 });
 
 test('a cancelled export leaves nothing; a failed one also says why; then it works', async ({

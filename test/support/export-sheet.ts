@@ -25,7 +25,7 @@ export async function downloadsOf(
 ): Promise<{ name: string; bytes: Buffer }[]> {
   const downloads: Download[] = [];
   const predicate = (download: Download): boolean => downloads.push(download) === count;
-  await Promise.all([page.waitForEvent('download', { predicate, timeout: 120_000 }), act()]);
+  await Promise.all([page.waitForEvent('download', { predicate, timeout: 60_000 }), act()]);
   return Promise.all(
     downloads.map(async (download) => ({
       name: download.suggestedFilename(),

@@ -6,6 +6,7 @@ import { createCanvas } from '@napi-rs/canvas';
 import { getDocument, ImageKind, OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import sharp from 'sharp';
 
+const PDFJS = fileURLToPath(new URL('../../node_modules/pdfjs-dist/', import.meta.url));
 const WHOLE: Box = { x: 0, y: 0, w: 1, h: 1 };
 const MM_PER_POINT = 25.4 / 72;
 
@@ -86,8 +87,13 @@ export async function openPdf(
   file: Uint8Array,
   { password, longEdge = 800 }: { password?: string; longEdge?: number } = {},
 ): Promise<{ title: string; pages: OpenedPage[] }> {
-  const wasmUrl = fileURLToPath(new URL('../../node_modules/pdfjs-dist/wasm/', import.meta.url));
-  const task = getDocument({ data: new Uint8Array(file), password, wasmUrl, stopAtErrors: true });
+  const task = getDocument({
+    data: new Uint8Array(file),
+    password,
+    wasmUrl: `${PDFJS}wasm/`,
+    standardFontDataUrl: `${PDFJS}standard_fonts/`,
+    stopAtErrors: true,
+  });
   try {
     const pdf = await task.promise;
     const pages: OpenedPage[] = [];
