@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useOpenDocument } from '../../context/OpenDocumentContext';
 import { useServices } from '../../context/ServicesContext';
 import { useDocumentActions } from '../../hooks/useDocumentActions';
+import { usePageQueue } from '../../hooks/usePageQueue';
 import { useTask } from '../../hooks/useTask';
-import { findPage } from '../../lib/features/documents/page';
 import type { Page } from '../../lib/features/documents/types';
 import { strings } from '../../lib/i18n';
 import { Banner } from '../ui/Banner';
@@ -17,9 +17,9 @@ export function DocumentNotice({ page }: Props): ReactNode {
   const { library } = useServices();
   const { id, deletedAt } = useOpenDocument();
   const { restore } = useDocumentActions();
+  const queue = usePageQueue();
   const { run } = useTask();
-  const retry = (): Promise<unknown> =>
-    library.open(id).edit((draft) => (findPage(draft, page.id).status = 'pending'));
+  const retry = (): Promise<unknown> => queue.retry(library.open(id), page.id);
 
   if (!deletedAt && page.status !== 'failed') return null;
   return (

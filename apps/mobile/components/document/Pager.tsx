@@ -1,11 +1,13 @@
 import type { Size } from '@flatleaf/engine/model/plane';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import {
   Carousel,
   type CarouselPanGesture,
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
+import { scheduleOnRN } from 'react-native-worklets';
 import type { Page } from '../../lib/features/documents/types';
 import { ZoomablePage } from './ZoomablePage';
 
@@ -14,11 +16,6 @@ type Props = { pages: Page[]; index: number; size: Size; onChange: (index: numbe
 /** The page in view and one on either side: never more than three full images. */
 const WINDOW = 2;
 const TURN = { type: 'timing', duration: 220 } as const;
-
-/** Leaves taps and pinches to the page. */
-function sidewaysOnly(pan: CarouselPanGesture): void {
-  pan.activeOffsetX([-10, 10]).maxPointers(1);
-}
 
 export function Pager({ pages, index, size, onChange }: Props): ReactNode {
   const carousel = useRef<CarouselRef>(null);
@@ -31,6 +28,25 @@ export function Pager({ pages, index, size, onChange }: Props): ReactNode {
       carousel.current?.scrollTo({ index, animated: false });
   }, [index]);
 
+  const progress = useSharedValue(index);
+  const [width, count] = [size.width, pages.length];
+  const configurePan = useCallback(
+    (pan: CarouselPanGesture) => {
+      const turnTo = (target: number): void =>
+        carousel.current?.scrollTo({ index: target, animated: true });
+      // Taps and pinches are left to the page.
+      pan.activeOffsetX([-10, 10]).maxPointers(1);
+      // The carousel turns only on a flick; a slow drag past the middle should turn too.
+      pan.onEnd(({ translationX }) => {
+        'worklet';
+        const target = Math.round(progress.value);
+        if (Math.abs(translationX) > width / 2 && target >= 0 && target < count)
+          scheduleOnRN(turnTo, target);
+      });
+    },
+    [progress, width, count],
+  );
+
   return (
     <Carousel
       ref={carousel}
@@ -42,7 +58,8 @@ export function Pager({ pages, index, size, onChange }: Props): ReactNode {
       animation={TURN}
       renderWindowSize={WINDOW}
       scrollEnabled={zoomedId === null}
-      onConfigurePanGesture={sidewaysOnly}
+      onConfigurePanGesture={configurePan}
+      progress={progress}
       onSnapToItem={onChange}
       renderItem={({ item, index: position }) => (
         <View style={size}>

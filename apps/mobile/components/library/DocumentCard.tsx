@@ -1,5 +1,5 @@
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type PressableProps } from 'react-native';
 import { usePalette } from '../../context/AppearanceContext';
 import type { DocumentSummary } from '../../lib/features/documents/summary';
 import { strings } from '../../lib/i18n';
@@ -43,6 +43,18 @@ export const DocumentCard = memo(function DocumentCard({
   const { id, title, pageCount, updatedAt, locked, pendingPages } = summary;
   const details = strings.library.details(pageCount, updatedAt);
   const selecting = selected !== undefined;
+  const held = useRef(false);
+  const longPress: PressableProps = {
+    onLongPress() {
+      held.current = true;
+      onMenu(summary);
+    },
+    onPressOut(event) {
+      // A browser would turn the lifted finger into a tap on the menu that has opened under it.
+      if (held.current && event.cancelable) event.preventDefault();
+      held.current = false;
+    },
+  };
   const side = width - 2 * PADDING - 4;
   return (
     <Card style={[{ width, height }, selected && { borderColor: tones.brand.accent }]}>
@@ -51,7 +63,7 @@ export const DocumentCard = memo(function DocumentCard({
         aria-checked={selected}
         aria-label={[title, details, ...(locked ? [strings.library.locked] : [])].join(', ')}
         onPress={() => onPress(id)}
-        onLongPress={selecting ? undefined : () => onMenu(summary)}
+        {...(!selecting && longPress)}
         style={layout.fill}
       >
         <View style={[layout.centre, styles.picture, { height: width, backgroundColor: desk }]}>
