@@ -4,33 +4,36 @@ import type { Word } from '../model/words';
 import { boxCorners, overlapArea } from './quad';
 
 export const DRAWING_WIDTH = 1000;
+export const BLACK_INK = '#000000';
 
 /** A mark in pixels of the unrotated page, ready for SVG or a canvas. */
-export interface Shape {
+interface Shape {
   id: string;
   path: string;
-  matrix: [number, number, number, number, number, number];
   colour: string;
-  /** Set for a highlight, which is stroked with round ends and multiplied. Others are filled. */
-  strokeWidth: number | null;
 }
 
-const IDENTITY: Shape['matrix'] = [1, 0, 0, 1, 0, 0];
+/** A highlight: stroked with round ends, and multiplied with the page. */
+export interface Stroke extends Shape {
+  strokeWidth: number;
+}
+
+interface Fill extends Shape {
+  matrix: [number, number, number, number, number, number];
+}
+
 const BREAKS: Word['after'][] = ['', ' ', '\n', '\n\n'];
-const LAYER = { highlight: 0, signature: 1, text: 1, tick: 1, redaction: 2 };
 
 /** A word goes when a redaction covers this much of the area of one of its letters. */
 const REDACTED_SHARE = 0.25;
 
-function polyline(points: Point[], { width, height }: Size): string {
+export function polyline(points: Point[], { width, height }: Size): string {
+  'worklet';
   // Repeating the first point gives a single tap a length, so that it draws as a dot.
   return `M${[points[0], ...points].map(({ x, y }) => `${x * width} ${y * height}`).join('L')}`;
 }
 
-function placementMatrix(
-  { x, y, width, aspect, rotation }: Placement,
-  page: Size,
-): Shape['matrix'] {
+function placementMatrix({ x, y, width, aspect, rotation }: Placement, page: Size): Fill['matrix'] {
   const scale = (width * page.width) / DRAWING_WIDTH;
   const cos = scale * Math.cos((rotation * Math.PI) / 180);
   const sin = scale * Math.sin((rotation * Math.PI) / 180);
@@ -40,30 +43,33 @@ function placementMatrix(
   return [cos, sin, -sin, cos, left, top];
 }
 
-function shapeOf(mark: Mark, page: Size): Shape {
-  const plain = { id: mark.id, matrix: IDENTITY, strokeWidth: null };
-  switch (mark.kind) {
-    case 'highlight': {
-      const strokeWidth = mark.width * page.width;
-      return { ...plain, path: polyline(mark.points, page), colour: mark.colour, strokeWidth };
-    }
-    case 'redaction':
-      return { ...plain, path: `${polyline(mark.corners, page)}Z`, colour: 'black' };
-    default:
-      return {
-        ...plain,
-        path: mark.path,
-        colour: mark.colour,
-        matrix: placementMatrix(mark, page),
-      };
-  }
-}
-
-/** A page's marks in drawing order. The screen and the engine both draw exactly these. */
-export function shapesOf(marks: Mark[], page: Size): Shape[] {
-  return [...marks]
-    .sort((a, b) => LAYER[a.kind] - LAYER[b.kind])
-    .map((mark) => shapeOf(mark, page));
+/** The screen and the engine both draw exactly these: strokes, then fills, with redactions last. */
+export function shapesOf(marks: Mark[], page: Size): { strokes: Stroke[]; fills: Fill[] } {
+  const strokes = marks
+    .filter((mark) => mark.kind === 'highlight')
+    .map(({ id, colour, points, width }) => ({
+      id,
+      colour,
+      path: polyline(points, page),
+      strokeWidth: width * page.width,
+    }));
+  const placements = marks
+    .filter((mark) => 'path' in mark)
+    .map((mark) => ({
+      id: mark.id,
+      colour: mark.colour,
+      path: mark.path,
+      matrix: placementMatrix(mark, page),
+    }));
+  const redactions = marks
+    .filter((mark) => mark.kind === 'redaction')
+    .map(({ id, corners }): Fill => ({
+      id,
+      colour: BLACK_INK,
+      path: `${polyline(corners, page)}Z`,
+      matrix: [1, 0, 0, 1, 0, 0],
+    }));
+  return { strokes, fills: [...placements, ...redactions] };
 }
 
 /** The words that no redaction touches. A line or paragraph end outlives its last word. */

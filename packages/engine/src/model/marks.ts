@@ -32,9 +32,22 @@ export const markSchema = z.discriminatedUnion('kind', [
     width: z.number(),
     points: z.array(pointSchema),
   }),
-  z.object({ kind: z.literal('redaction'), ...owned, corners: quadSchema }),
+  z.object({
+    kind: z.literal('redaction'),
+    ...owned,
+    corners: quadSchema,
+    /** The side of an ID card that it was on, which a tighter outline may have pushed it off. */
+    side: z.int().optional(),
+  }),
 ]);
 export type Mark = z.infer<typeof markSchema>;
 
 /** A mark that is dragged, resized and turned as a whole. */
 export type Placement = Extract<Mark, { path: string }>;
+export type Highlight = Extract<Mark, { kind: 'highlight' }>;
+export type Redaction = Extract<Mark, { kind: 'redaction' }>;
+
+export type Drawing = Pick<Placement, 'path' | 'aspect'>;
+
+/** A line of text as a drawing, with its width in ems. */
+export type Lettering = Drawing & { ems: number };

@@ -1,6 +1,9 @@
+import type { Engine } from '@flatleaf/engine/client/types';
 import type { Bytes } from '@flatleaf/engine/model/bytes';
+import type { Drawing } from '@flatleaf/engine/model/marks';
 import { z } from 'zod';
 
+import { strings } from '../../i18n';
 import type { Device } from '../documents/library';
 import { checkedTitle } from '../documents/title';
 import { idSchema, STORED_FORMAT } from '../documents/types';
@@ -67,6 +70,32 @@ export function addSignature(store: Store, signature: Signature, png: Bytes): Pr
     await writeRevision(store.files, folder, signatureSchema.parse(signature));
     return true;
   });
+}
+
+/** Stores a drawing under the first numbered name that is free. */
+export async function createSignature(
+  store: Store & Pick<Device, 'cryptography'> & { engine: Engine },
+  { path, aspect }: Drawing,
+  colour: string,
+): Promise<Signature> {
+  const { defaultName } = strings.markup.signatures;
+  const taken = new Set((await listSignatures(store)).map(({ name }) => name));
+  let number = 1;
+  while (taken.has(defaultName(number))) number++;
+
+  const signature: Signature = {
+    format: STORED_FORMAT,
+    id: store.cryptography.uuid(),
+    name: defaultName(number),
+    strokesSvgPath: path,
+    aspect,
+    colour,
+    pngPath: SIGNATURE_PNG,
+    createdAt: new Date().toISOString(),
+  };
+  const png = await store.engine.run('renderSignature', { path, aspect, colour });
+  await addSignature(store, signature, png.bytes);
+  return signature;
 }
 
 export function renameSignature(store: Store, id: string, typed: string): Promise<void> {

@@ -1,0 +1,66 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { type ComponentProps, type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette } from '../../context/AppearanceContext';
+import { useOpenDocument } from '../../context/OpenDocumentContext';
+import { usePrompts } from '../../context/PromptsContext';
+import type { MarkDraft } from '../../hooks/useMarkDraft';
+import { useTask } from '../../hooks/useTask';
+import { strings } from '../../lib/i18n';
+import { Button } from '../ui/Button';
+import { goBack } from '../ui/goBack';
+import { layout } from '../ui/layout';
+import { ToolScreen } from '../ui/ToolScreen';
+
+type Props = Pick<ComponentProps<typeof ToolScreen>, 'title' | 'icon' | 'tone' | 'children'> & {
+  draft: MarkDraft;
+  /** Shown under the desk that the children lie on. */
+  tools: ReactNode;
+};
+
+/** The frame of an editor of marks. It saves the draft, and asks before any way out that would lose it. */
+export function MarkupScreen({ draft, tools, children, ...header }: Props): ReactNode {
+  const { desk } = usePalette();
+  const { title } = useOpenDocument();
+  const { confirm } = usePrompts();
+  const navigation = useNavigation();
+  const { run, busy } = useTask();
+  const [saved, setSaved] = useState(false);
+
+  usePreventRemove(draft.changed && !saved, ({ data }) => {
+    if (busy) return;
+    void confirm({ ...strings.markup.discard, destructive: true }).then(
+      (sure) => sure && navigation.dispatch(data.action),
+    );
+  });
+  // Leaving waits for the render that lifts the guard.
+  useEffect(() => {
+    if (saved) goBack();
+  }, [saved]);
+
+  const saveButton = (
+    <Button
+      label={strings.common.save}
+      tone={header.tone}
+      busy={busy}
+      disabled={!draft.changed}
+      onPress={() => run(() => draft.save().then(() => setSaved(true)))}
+      style={styles.save}
+    />
+  );
+  return (
+    <ToolScreen {...header} fullBleed subtitle={title} action={saveButton}>
+      <View style={[layout.fill, busy && styles.frozen]}>
+        <View style={[layout.fill, { backgroundColor: desk }]}>{children}</View>
+        {tools}
+      </View>
+    </ToolScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  save: { paddingVertical: 0, marginRight: 6 },
+  frozen: { pointerEvents: 'none' },
+});
