@@ -8,8 +8,10 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
-  sourcemap: true,
-  sourcesContent: false,
+  // Each process holds its source in memory. Names stay, so that stack traces can be read.
+  minifyWhitespace: true,
+  lineLimit: 200,
+  legalComments: 'external',
   // The CommonJS libraries in the bundle load Node's own modules with require.
   banner: {
     js: "const require = (await import('node:module')).createRequire(import.meta.url);",

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { TEST_NUMBERS } from '../backend/test-numbers';
 
-/** Where .ci/run unpacks Debian's hylafax-server, hylafax-client, iaxmodem and libtiff-tools. */
+/** Where .ci/run unpacks Debian's hylafax-server, hylafax-client and iaxmodem. */
 export const PROGRAMS = '/opt/flatleaf-fax-lab';
 
 export const LOGIN = { user: 'flatleaf', password: 'lab-only' };

@@ -3,8 +3,11 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
+import manifest from '../../package.json' with { type: 'json' };
+
 const SERVER = fileURLToPath(new URL('../../apps/server/', import.meta.url));
 export const SERVER_MAIN = `${SERVER}dist/main.js`;
+const NODE_FLAGS = manifest.scripts.server.match(/--\S+/g) ?? [];
 
 export interface RunningServer {
   url: string;
@@ -20,7 +23,7 @@ export function buildServer(): void {
 
 /** The built server as an operator runs it, with no settings but `env`, on a free port. */
 export async function runServer(env: Record<string, string>): Promise<RunningServer> {
-  const child = spawn(process.execPath, ['--enable-source-maps', SERVER_MAIN], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, SERVER_MAIN], {
     env: { NODE_ENV: 'production', PORT: '0', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

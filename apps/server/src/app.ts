@@ -2,7 +2,7 @@ import { FAXES_PATH } from '@flatleaf/contract/fax';
 import { PACKS_PATH } from '@flatleaf/contract/packs';
 import { REFUSAL_STATUS, type RefusalBody } from '@flatleaf/contract/refusal';
 import cors from 'cors';
-import express, { type Express, type NextFunction, type Request, type Response } from 'express';
+import express, { type ErrorRequestHandler, type Express } from 'express';
 import type { Logger } from 'pino';
 
 import { faxRoutes } from './faxes/routes';
@@ -22,7 +22,7 @@ export function createApp({ faxes, packs, log }: AppParts): Express {
   return express()
     .disable('x-powered-by')
     .disable('etag')
-    .use(requestLog(log))
+    .post(FAXES_PATH, requestLog(log))
     .use(cors({ exposedHeaders: 'Retry-After', maxAge: 7200 }))
     .get('/health', async (_request, response) => {
       await faxes.checkHealth();
@@ -33,22 +33,18 @@ export function createApp({ faxes, packs, log }: AppParts): Express {
     .use(() => {
       throw new Refusal('not-found', 'There is nothing at this address.');
     })
-    .use(answerFailure);
+    .use(answerFailure(log));
 }
 
-function answerFailure(
-  error: Error,
-  _request: Request,
-  response: Response,
-  next: NextFunction,
-): void {
-  if (response.headersSent) return next(error);
-  const { code, message, retryAfterSeconds } = asRefusal(error);
-  // The request log picks this up.
-  if (code === 'unavailable') response.err = error;
-  if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
-  const body: RefusalBody = { code, errorMessage: message };
-  response.status(REFUSAL_STATUS[code]).type('json').json(body);
+function answerFailure(log: Logger): ErrorRequestHandler {
+  return (err: Error, _request, response, next) => {
+    if (response.headersSent) return next(err);
+    const { code, message, retryAfterSeconds } = asRefusal(err);
+    if (code === 'unavailable') log.error({ err }, 'A request failed');
+    if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
+    const body: RefusalBody = { code, errorMessage: message };
+    response.status(REFUSAL_STATUS[code]).type('json').json(body);
+  };
 }
 
 function asRefusal(error: Error): Refusal {

@@ -14,19 +14,15 @@ export function createLog(level: string, destination?: DestinationStream): Logge
   return pino({ level, serializers: { err: redacted } }, destination);
 }
 
-/** A line for each request, without its address, headers or job id. Polls log only at debug. */
+/** A line for each request, with its outcome but neither its address nor its headers. */
 export function requestLog(logger: Logger): RequestHandler {
   return pinoHttp({
     logger,
     wrapSerializers: false,
     serializers: {
       err: redacted,
-      req: ({ method, path }: Request) => `${method} ${/^\/[a-z-]*/.exec(path)?.[0]}`,
+      req: ({ method }: Request) => method,
       res: ({ statusCode }: Response) => statusCode,
-    },
-    customLogLevel: ({ method }, { statusCode }) => {
-      if (statusCode >= 500) return 'error';
-      return method === 'POST' ? 'info' : 'debug';
     },
   });
 }

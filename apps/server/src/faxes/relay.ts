@@ -110,7 +110,10 @@ export function createRelay(
         .set({ status: 'queued' })
         .where(and(unchanged(fax), eq(faxes.callStarted, false)));
     }
-    if (fax.callId && fax.minutesOld > END_MINUTES) await end(fax, REASONS.unknown);
+    if (fax.callId && fax.minutesOld > END_MINUTES) {
+      if (!fax.toNumber) return 'done';
+      await end(fax, REASONS.unknown);
+    }
     return 'again';
   };
 }

@@ -1,7 +1,6 @@
 import type { FaxRequest } from '@flatleaf/contract/fax';
 
 import { PAPER, paperAt } from '../paper';
-import { addCover } from './cover';
 import { fitToSheet } from './fit';
 import { openUpload } from './open';
 import { unreadable } from './task';
@@ -17,7 +16,11 @@ export async function preparePdf(
     // A document may list one page several times, and it must shrink only once.
     const distinct = new Map(pdf.getPages().map((page) => [page.node, page]));
     for (const page of distinct.values()) fitToSheet(page, paper);
-    if (request.coverNote) await addCover(pdf, request, paper);
+    if (request.coverNote) {
+      // The font library is large, and most faxes do without it.
+      const { addCover } = await import('./cover');
+      await addCover(pdf, request, paper);
+    }
     const bytes = await pdf.save({ useObjectStreams: false, objectsPerTick: Infinity });
     return { bytes, pages: pdf.getPageCount() };
   } catch (error) {
