@@ -1,5 +1,5 @@
 import type { Box, Size } from '../model/plane';
-import { blankSurface, readPixels } from './codec';
+import { blankSurface, paint, readPixels, type Surface, toSurface } from './codec';
 import {
   type ColourRaster,
   createColour,
@@ -35,6 +35,13 @@ export function readColour(picture: CanvasImageSource, part: Box, size: Size): C
   const [rows, pixels] = [rowsOf(picture, part, size), pixelsOf(colour)];
   for (let y = 0; y < size.height; y++) pixels.set(rows(y), y * size.width);
   return colour;
+}
+
+/** A copy of a whole picture, at its own size or a smaller one. */
+export function shrunk(picture: ImageBitmap | OffscreenCanvas, size: Size): Surface {
+  const { width: w, height: h } = picture;
+  if (w === size.width && h === size.height) return paint(picture, size);
+  return toSurface(readColour(picture, { x: 0, y: 0, w, h }, size));
 }
 
 export function readGrey(picture: CanvasImageSource, part: Box, size: Size): GreyRaster {

@@ -25,7 +25,7 @@ const LIGHTER = 1.2;
 /** A page with this share of bare paper is no card or picture. */
 const PLAIN_PAGE = 0.8;
 
-export interface BarePaper {
+interface BarePaper {
   /** 1 where the page is paper with nothing on it but strokes. */
   cells: Grid;
   share: number;
@@ -88,7 +88,7 @@ function rankPatches(
     .sort((a, b) => b.area * b.level ** 2 - a.area * a.level ** 2);
 }
 
-/** Adds a patch, but for where it fades into a colour. Only deep shade shifts paper's colour far. */
+/** Adds a patch, but for where it fades into a colour. Only deep shade shifts paper's own far. */
 function addPatch(paper: BarePaper, patch: Patch, channels: Grid[]): void {
   const { cells, colour } = paper;
   let added = 0;

@@ -5,7 +5,7 @@ import type { Size } from '../model/plane';
 /** About 8 points on A4. */
 const TYPE_SIZE = 0.0095;
 
-/** A clear strip for the bottom of a page. Its text is on a white label, so it reads on anything. */
+/** A clear strip for the bottom of a page. Its text is on a white label, to read on anything. */
 export function footerStrip(text: string, page: Size): Surface {
   const em = Math.min(
     TYPE_SIZE * longEdgeOf(page),

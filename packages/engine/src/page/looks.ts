@@ -8,12 +8,14 @@ import {
   toColour,
   toGrey,
   unpackBits,
+  withLongEdge,
 } from '../image/raster';
-import type { Size } from '../model/plane';
+import { shrunk } from '../image/read';
+import type { Box, Size } from '../model/plane';
 import type { Look } from '../model/sheet';
 import { binarise } from './binarise';
 import { correctColour, correctGrey, cropOnly } from './correct';
-import type { Layout } from './layout';
+import type { Layout, Photo } from './layout';
 import { evenColours } from './lighting';
 import { CARD } from './proportions';
 import { sharpen } from './sharpen';
@@ -35,21 +37,36 @@ export const FILTERS: Record<Look, (page: ColourRaster) => ColourRaster> = {
 /** Outside a card's rounded corners there is only desk. */
 const CARD_CORNER = 3.5 / CARD.width;
 
+/** A card is small on its sheet, so it is filtered at this size, where fine print is distinct. */
+const CARD_EDGE = 1600;
+
+function paintPhoto(photo: Photo, look: Look, size: Size): Surface {
+  const correct = look === 'untouched' ? cropOnly : correctColour;
+  return toSurface(FILTERS[look](correct(photo, size)));
+}
+
+/** Lays one side on the sheet, with a hairline that shows where a white card ends. */
+function addCard(page: Surface, photo: Photo, look: Look, { x, y, w, h }: Box): void {
+  const { width, height } = page.canvas;
+  const size = { width: Math.ceil(w * width), height: Math.ceil(h * height) };
+  const filtered = withLongEdge(size, Math.max(CARD_EDGE, longEdgeOf(size)));
+  const outline = new Path2D();
+  outline.roundRect(0, 0, size.width, size.height, CARD_CORNER * longEdgeOf(size));
+  page.save();
+  page.translate(Math.round(x * width), Math.round(y * height));
+  page.clip(outline);
+  page.drawImage(shrunk(paintPhoto(photo, look, filtered).canvas, size).canvas, 0, 0);
+  page.strokeStyle = 'gray';
+  page.lineWidth = 3;
+  page.stroke(outline);
+  page.restore();
+}
+
 /** The corrected and filtered page. */
 export function paintPage({ photos }: Layout, look: Look, size: Size): Surface {
-  const correct = look === 'untouched' ? cropOnly : correctColour;
-  if (photos.length === 1) return toSurface(FILTERS[look](correct(photos[0], size)));
+  if (photos.length === 1) return paintPhoto(photos[0], look, size);
   const page = blankSurface(size);
-  for (const { box, ...photo } of photos) {
-    const side = { width: Math.ceil(box.w * size.width), height: Math.ceil(box.h * size.height) };
-    const card = new Path2D();
-    card.roundRect(0, 0, side.width, side.height, CARD_CORNER * longEdgeOf(side));
-    page.save();
-    page.translate(Math.round(box.x * size.width), Math.round(box.y * size.height));
-    page.clip(card);
-    page.drawImage(toSurface(FILTERS[look](correct(photo, side))).canvas, 0, 0);
-    page.restore();
-  }
+  for (const photo of photos) addCard(page, photo, look, photo.box);
   return page;
 }
 

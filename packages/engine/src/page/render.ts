@@ -9,7 +9,7 @@ import { turnLayout, withLayout } from './layout';
 import { blackAndWhitePage, paintPage } from './looks';
 import { stampBits } from './stamp';
 
-export interface RenderOptions {
+interface RenderOptions {
   longEdge: number;
   footer?: string | null;
   /** Black and white, whatever the sheet's look and marks. */

@@ -1,6 +1,6 @@
-import { encodeSurface, paint, toSurface } from '../image/codec';
+import { encodeSurface } from '../image/codec';
 import { longEdgeOf, withLongEdge } from '../image/raster';
-import { readColour } from '../image/read';
+import { shrunk } from '../image/read';
 import { drawMarks } from '../marks/draw';
 import type { EncodedImage } from '../model/bytes';
 import type { Mark } from '../model/marks';
@@ -31,11 +31,7 @@ export function smallCopy(
   { limit = PAGE_EDGE, marks = [], extension = 'jpg' }: CopyOptions = {},
 ): Promise<EncodedImage> {
   const size = withLongEdge(picture, Math.min(limit, longEdgeOf(picture)));
-  const whole = { x: 0, y: 0, w: picture.width, h: picture.height };
-  const copy =
-    limit < longEdgeOf(picture)
-      ? toSurface(readColour(picture, whole, size))
-      : paint(picture, size);
+  const copy = shrunk(picture, size);
   drawMarks(copy, marks, size);
   return encodeSurface(copy, extension, JPEG_QUALITY);
 }

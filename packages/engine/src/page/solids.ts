@@ -33,7 +33,7 @@ export function solidThresholds(cells: Survey): Grid {
   const shades = mapGrid(mean, (level, i) => level / white[i]);
   const thresholds = mapGrid(mean, (_, i) => BLACK * white[i]);
 
-  /** Fills the patch up to the level of its edges, if nearly all of them lead to something lighter. */
+  /** Fills the patch up to the level of its edges, if nearly all lead to something lighter. */
   const fill = (patch: Patch, witnesses: Patch): void => {
     if (witnesses.length < SMALLEST_AREA) return;
     const body = quantile(

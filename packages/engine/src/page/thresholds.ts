@@ -23,7 +23,7 @@ interface Limits {
   slope: number;
 }
 
-/** The median peak of the neighbourhoods that hold any ink. A picture or a heading cannot sway it. */
+/** The median peak of the neighbourhoods with ink in them, which a picture cannot sway. */
 function usualPeak(grid: Grid): number {
   const { data } = peaks(grid, 2 * BLOCK);
   const blank = 0.25 * quantile(data, 0.99);
