@@ -1,12 +1,12 @@
 import { FULL_FRAME } from '@flatleaf/engine/geometry/quad';
 import type { Quad } from '@flatleaf/engine/model/plane';
 import type { Look } from '@flatleaf/engine/model/sheet';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { usePrompts } from '../../context/PromptsContext';
 import { useAdjusting, type Opening } from '../../hooks/useAdjusting';
+import { useTask } from '../../hooks/useTask';
 import { FILTERS, type Verdict } from '../../lib/features/capture/adjust';
 import type { Page } from '../../lib/features/documents/types';
 import { strings } from '../../lib/i18n';
@@ -62,10 +62,10 @@ export function AdjustScreen({
     opening,
     sideIndex,
   );
-  const keeping = useMutation({ mutationFn: onKeep, onError: showError });
+  const keeping = useTask();
 
   function back(): void {
-    if (!keeping.isPending) onBack(changed).catch(showError);
+    if (!keeping.busy) onBack(changed).catch(showError);
   }
   const panel = useModal(back);
 
@@ -118,7 +118,7 @@ export function AdjustScreen({
         </Stage>
         <View style={[layout.column, styles.controls, !tall && styles.tight]}>
           <View style={styles.tools}>
-            <CaptionedButton {...reject} disabled={keeping.isPending} style={layout.fill} />
+            <CaptionedButton {...reject} disabled={keeping.busy} style={layout.fill} />
             <CaptionedButton
               icon="rotate-right"
               label={words.rotate}
@@ -159,8 +159,8 @@ export function AdjustScreen({
             )}
             <Button
               label={keepLabel}
-              busy={keeping.isPending}
-              onPress={() => keeping.mutate(verdict)}
+              busy={keeping.busy}
+              onPress={() => keeping.run(() => onKeep(verdict))}
               style={styles.keep}
             />
           </View>

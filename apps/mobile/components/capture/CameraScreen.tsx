@@ -12,11 +12,12 @@ import type { ScanSession } from '../../lib/features/capture/session';
 import type { Watcher } from '../../lib/features/capture/watcher';
 import { strings } from '../../lib/i18n';
 import { thump } from '../../lib/platform/haptics';
-import { palettes, radii } from '../../lib/theme/tokens';
+import { fixedColours, palettes, radii } from '../../lib/theme/tokens';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout';
+import { LoadingState } from '../ui/LoadingState';
 import { ProgressCard } from '../ui/ProgressCard';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -72,7 +73,8 @@ export function CameraScreen({
   const lowStorage = useLowStorage(shots + pageCount);
 
   const asking = usePromptState(({ queue }) => queue.length > 0);
-  const watching = !review && !busy && !asking;
+  const occupied = review !== null || busy !== null;
+  const watching = !occupied && !asking;
   const countdown = useCountdown(watcher, auto && watching);
   const { running, source, trouble, retry, onReady, onError } = useLiveCamera({
     watcher,
@@ -153,6 +155,11 @@ export function CameraScreen({
                       <GuidanceLine watcher={watcher} wording={wording} />
                     </>
                   )}
+                  {review === 'opening' && (
+                    <View style={[StyleSheet.absoluteFill, styles.dimmed]}>
+                      <LoadingState />
+                    </View>
+                  )}
                   <Blink shots={shots} />
                   {documentId && pageIds.length > 0 && (
                     <PageStack
@@ -180,20 +187,20 @@ export function CameraScreen({
         )}
       </View>
 
-      {!session.destination.retake && <ModeSwitch session={session} disabled={busy !== null} />}
+      {!session.destination.retake && <ModeSwitch session={session} disabled={occupied} />}
       <View style={[layout.column, styles.bottom]}>
         <View style={styles.left}>
           <CaptionedButton
             icon="image-multiple-outline"
             label={words.photos}
             aria-label={words.importPhotos}
-            disabled={busy !== null}
+            disabled={occupied}
             onPress={onImport}
           />
         </View>
         <ShutterButton
           countdown={countdown}
-          disabled={!source || busy !== null}
+          disabled={!source || occupied}
           onPress={() => watcher.press()}
         />
         <View style={styles.right}>
@@ -213,6 +220,7 @@ const styles = StyleSheet.create({
   top: { minHeight: 57, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 5 },
   notice: { paddingTop: 0, paddingBottom: 8 },
   viewfinder: { overflow: 'hidden', backgroundColor: palettes.dark.card },
+  dimmed: { backgroundColor: fixedColours.scrim },
   inset: { borderRadius: radii.card },
   bottom: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingTop: 6, paddingBottom: 12 },
   left: { flex: 1, alignItems: 'flex-start' },

@@ -1,12 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { usePrompts } from '../../context/PromptsContext';
 import { useServices } from '../../context/ServicesContext';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useHandedPhotos, useScanActions, useScanSession } from '../../hooks/useScanSession';
+import { useTask } from '../../hooks/useTask';
 import type { Destination } from '../../lib/features/capture/tray';
 import { Watcher } from '../../lib/features/capture/watcher';
 import { goBack } from '../ui/goBack';
@@ -23,33 +23,37 @@ type Props = Destination & {
 /** The loop of camera and Crop/adjust. The camera stays mounted beneath, to be back at once. */
 export function Scanner({ earlierPages = 0, ...destination }: Props): ReactNode {
   const { engine } = useServices();
-  const { showError } = usePrompts();
+  const navigation = useNavigation();
   const session = useScanSession(destination);
   const { importPhotos, mayLeave } = useScanActions(session);
   const [watcher] = useState(() => new Watcher(engine));
-  const review = useStore(session.state, (state) => state.review);
+  // After a shot the camera stays in view until Crop/adjust is ready.
+  const review = useStore(session.state, (now) =>
+    now.review === 'opening' && !now.importing ? null : now.review,
+  );
   const { pageIds, arriving } = useStore(session.tray.state);
   const [pagesAtStart] = useState(earlierPages);
   const storedPages = pagesAtStart + pageIds.length;
 
-  const leaving = useMutation({
-    async mutationFn(to: 'document' | 'back') {
+  const [leaving, importing] = [useTask(), useTask()];
+  const leave = (to: 'document' | 'back'): void =>
+    leaving.run(async () => {
       if (!(await mayLeave())) return;
       const id = await session.tray.settled();
       if (id && to === 'document' && !destination.documentId) router.replace(`/document/${id}`);
       else goBack();
-    },
-    onError: showError,
-  });
-  const finish = (): void => leaving.mutate('document');
-  const importing = useMutation({ mutationFn: importPhotos, onError: showError });
+    });
+  useAndroidBack(() => leaving.busy || leave('back'));
 
   // Photos from another app need no camera, and lead straight on to their document.
   const handed = useHandedPhotos();
   const [cameraOn] = useState(handed.length === 0);
-  const importHanded = useEffectEvent(() =>
-    importing.mutate(handed.splice(0), { onSettled: finish }),
-  );
+  const importHanded = useEffectEvent(() => {
+    const photos = handed.splice(0);
+    importing.run(() =>
+      importPhotos(photos).finally(() => navigation.isFocused() && leave('document')),
+    );
+  });
   useEffect(() => {
     if (handed.length > 0) importHanded();
   }, [handed]);
@@ -62,10 +66,10 @@ export function Scanner({ earlierPages = 0, ...destination }: Props): ReactNode 
           watcher={watcher}
           pageCount={storedPages + arriving}
           cameraOn={cameraOn}
-          busy={leaving.isPending ? 'leaving' : importing.isPending ? 'importing' : null}
-          onImport={() => importing.mutate(undefined)}
-          onDone={finish}
-          onClose={() => leaving.mutate('back')}
+          busy={leaving.busy ? 'leaving' : importing.busy ? 'importing' : null}
+          onImport={() => importing.run(importPhotos)}
+          onDone={() => leave('document')}
+          onClose={() => leave('back')}
         />
       </Underlay>
       {review && (
@@ -75,7 +79,7 @@ export function Scanner({ earlierPages = 0, ...destination }: Props): ReactNode 
             review={review}
             otherPages={storedPages}
             onRetake={() => watcher.rearm()}
-            onKept={() => destination.retake && finish()}
+            onKept={() => destination.retake && leave('document')}
           />
         </View>
       )}

@@ -1,3 +1,7 @@
+import { settings } from './settings';
+
+const filters = { ...settings.colours, enhanced: 'Enhanced' };
+
 export const capture = {
   camera: 'Camera',
   close: 'Close camera',
@@ -13,8 +17,8 @@ export const capture = {
   mode: 'Scan mode',
   modes: { single: 'Single', batch: 'Batch', card: 'ID card' },
   filter: 'Filter',
-  filters: { color: 'Colour', grayscale: 'Grayscale', bw: 'Black and white', enhanced: 'Enhanced' },
-  shortFilters: { color: 'Colour', grayscale: 'Grayscale', bw: 'B&W', enhanced: 'Enhanced' },
+  filters,
+  shortFilters: { ...filters, bw: 'B&W' },
   guidance: {
     looking: 'Point the camera at a page',
     moveCloser: 'Move closer',

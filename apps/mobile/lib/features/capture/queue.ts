@@ -32,13 +32,18 @@ export class PageQueue {
   private readonly workers = new Semaphore(LONG_JOB_WORKERS);
   private readonly queued = new Map<string, Promise<void>>();
   private readonly turns = new Map<string, Promise<Rotation>>();
+  /** Documents that could not be written to. A change to any other may have made room. */
+  private readonly stalled = new Set<string>();
 
   constructor(private readonly parts: Pick<Services, 'library' | 'engine' | 'coordinator'>) {}
 
   /** Follows every document that changes or is unlocked, until the returned function is called. */
   follow(): () => void {
     const { library } = this.parts;
-    return library.subscribe((id) => void this.finish(library.open(id)).catch(logFault));
+    return library.subscribe((changed) => {
+      for (const id of [changed, ...this.stalled]) this.finish(library.open(id)).catch(logFault);
+      this.stalled.clear();
+    });
   }
 
   /** Takes up what was left pending, in the documents that need no key. */
@@ -81,6 +86,10 @@ export class PageQueue {
           this.parts.coordinator.exclusively(name, () => this.process(door, pageId)),
         )
         .catch(unlessOutOfReach)
+        .catch((error: unknown) => {
+          this.stalled.add(door.id);
+          throw error;
+        })
         .finally(() => this.queued.delete(name));
     this.queued.set(name, work);
     return work;
