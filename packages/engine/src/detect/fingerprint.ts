@@ -1,56 +1,62 @@
 import { invert, project, squareToQuad } from '../geometry/homography';
-import { boxCorners, clamp, mapQuad } from '../geometry/quad';
+import { boundingBox, clamp } from '../geometry/quad';
 import type { ColourRaster } from '../image/raster';
 import type { Bytes } from '../model/bytes';
 import { FINGERPRINT_CELLS as CELLS, PLAIN_PAPER } from '../model/fingerprint';
 import type { Quad } from '../model/plane';
 import { soften } from './soften';
 
-/** The margins are left out, as the desk shows there when the outline is a little off. */
-const BODY = boxCorners({ x: 0.04, y: 0.04, w: 0.92, h: 0.92 });
+/** How much the detail is magnified, as a share of the paper's brightness, to fill a byte. */
+const GAIN = 260;
 
 /** Every pixel is shared out between its four nearest cells: sampling would alias the print. */
 function brightnessOfCells({ data, width, height }: ColourRaster, corners: Quad): Float32Array {
-  const toFrame = squareToQuad(corners);
-  const toBody = invert(squareToQuad(mapQuad(BODY, (corner) => project(toFrame, corner))));
-  const [sums, weights] = [new Float32Array(CELLS ** 2), new Float32Array(CELLS ** 2)];
+  const toPage = invert(squareToQuad(corners));
+  const box = boundingBox(corners);
+  const [left, right] = [Math.max(1, box.x | 0), Math.min(width, (box.x + box.w) | 0)];
+  const [top, bottom] = [Math.max(1, box.y | 0), Math.min(height, (box.y + box.h) | 0)];
+  const sums = new Float32Array(CELLS ** 2);
+  const weights = new Float32Array(CELLS ** 2);
   const share = (cell: number, weight: number, level: number): void => {
     sums[cell] += weight * level;
     weights[cell] += weight;
   };
-  for (let row = 1; row < height; row += 2) {
-    for (let column = 1; column < width; column += 2) {
-      const spot = project(toBody, { x: column, y: row });
+  for (let row = top; row < bottom; row += 2) {
+    for (let column = left; column < right; column += 2) {
+      const spot = project(toPage, { x: column, y: row });
       if (spot.x < 0 || spot.y < 0 || spot.x >= 1 || spot.y >= 1) continue;
       const green = (row * width + column) * 4 + 1;
       const above = green - width * 4;
-      const level = (data[green] + data[green - 4] + data[above] + data[above - 4]) / 4;
+      const level = data[green] + data[green - 4] + data[above] + data[above - 4];
       const x = spot.x * (CELLS - 1);
       const y = spot.y * (CELLS - 1);
-      const right = x - (x | 0);
+      const across = x - (x | 0);
       const down = y - (y | 0);
       const cell = (y | 0) * CELLS + (x | 0);
-      share(cell, (1 - right) * (1 - down), level);
-      share(cell + 1, right * (1 - down), level);
-      share(cell + CELLS, (1 - right) * down, level);
-      share(cell + CELLS + 1, right * down, level);
+      share(cell, (1 - across) * (1 - down), level);
+      share(cell + 1, across * (1 - down), level);
+      share(cell + CELLS, (1 - across) * down, level);
+      share(cell + CELLS + 1, across * down, level);
     }
   }
-  return sums.map((sum, cell) => sum / (weights[cell] || 1));
+  // Cells that are out of view come out as NaN.
+  for (let cell = 0; cell < sums.length; cell++) sums[cell] /= weights[cell];
+  return sums;
 }
 
 /** Maps where the words on a page begin and end. The corners are in pixels. */
 export function takeFingerprint(frame: ColourRaster, corners: Quad): Bytes {
-  // In logarithms, exposure and shadow only add a constant, which the differences below drop.
-  const light = brightnessOfCells(frame, corners).map((level) => Math.log(level + 30));
+  const light = brightnessOfCells(frame, corners);
+  let paper = 0;
+  for (let i = 0; i < light.length; i++) if (light[i] > paper) paper = light[i];
   soften(light, CELLS);
   const bump = (i: number): number => 2 * light[i] - light[i - 2] - light[i + 2];
   const cells = new Uint8Array(light.length).fill(PLAIN_PAPER);
   for (let row = 2; row < CELLS - 2; row++) {
     for (let i = row * CELLS + 2; i < (row + 1) * CELLS - 2; i++) {
-      // Differences taken both ways drop rules and the rhythm of lines, which similar pages share.
-      const detail = 2 * bump(i) - bump(i - 2 * CELLS) - bump(i + 2 * CELLS);
-      cells[i] = clamp(Math.round(PLAIN_PAPER + 300 * detail), 0, 255);
+      // Differences taken both ways drop shadows, rules and the rhythm of lines, which pages share.
+      const detail = 2 * bump(i) - bump(i - 2 * CELLS) - bump(i + 2 * CELLS) || 0;
+      cells[i] = clamp(PLAIN_PAPER + (GAIN * detail) / paper + 0.5, 0, 255);
     }
   }
   return cells;

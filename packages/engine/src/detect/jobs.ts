@@ -1,4 +1,4 @@
-import { paint, readPixels, withBitmap } from '../image/codec';
+import { paint, readPixels, withBitmap, type Surface } from '../image/codec';
 import { longEdgeOf, withLongEdge, type ColourRaster } from '../image/raster';
 import type { Bytes } from '../model/bytes';
 import type { FrameHint, FrameReading } from '../model/frame';
@@ -11,7 +11,7 @@ import { readFrame } from './watch';
 
 /** A photo's outline gets its last touch at this long edge, within this many pixels. */
 const FINISH_EDGE = 1280;
-const FINISH_REACH = 5;
+const FINISH_REACH = 6;
 
 function pixelsAt(bitmap: ImageBitmap, longEdge: number): ColourRaster {
   return readPixels(paint(bitmap, withLongEdge(bitmap, longEdge)));
@@ -27,12 +27,24 @@ function findOutline({ image }: { image: Bytes }): Promise<Quad | null> {
   });
 }
 
+/** Kept between frames: a new canvas for each would cost as much as following the outline. */
+let viewfinder: Surface | undefined;
+
+function pixelsOfFrame(frame: ImageBitmap): ColourRaster {
+  const { width, height } = withLongEdge(frame, SEARCH_EDGE);
+  if (viewfinder?.canvas.width === width && viewfinder.canvas.height === height) {
+    viewfinder.drawImage(frame, 0, 0, width, height);
+  } else {
+    viewfinder = paint(frame, { width, height });
+  }
+  return readPixels(viewfinder);
+}
+
 async function watchFrame({
   frame,
   ...hint
 }: FrameHint & { frame: Bytes | ImageBitmap }): Promise<FrameReading> {
-  const read = (bitmap: ImageBitmap): FrameReading =>
-    readFrame(pixelsAt(bitmap, SEARCH_EDGE), hint);
+  const read = (bitmap: ImageBitmap): FrameReading => readFrame(pixelsOfFrame(bitmap), hint);
   if (frame instanceof Uint8Array) return withBitmap(frame, read);
   try {
     return read(frame);

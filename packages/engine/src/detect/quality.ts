@@ -3,7 +3,7 @@ import { greater, lesser, type ColourRaster } from '../image/raster';
 import type { Quad } from '../model/plane';
 
 /** The page is tested at this many spots each way, its rim included, for a blank one has no print. */
-const SPOTS = 40;
+const SPOTS = 28;
 /** Each spot is a run of this many pixels to either side. */
 const REACH = 4;
 /** In focus, at least this share of an edge's contrast falls between two neighbouring pixels. */

@@ -66,18 +66,31 @@ function probeSide(picture: ColourRaster, a: Point, b: Point, reach: number): Pr
   return probes;
 }
 
-/** The straight course across the probes that meets the most edge, as the steps at its two ends. */
-function bestCourse(probes: Probe[], reach: number): { from: number; to: number } {
-  let best = { from: reach, to: reach, total: 0 };
-  for (let from = 0; from <= 2 * reach; from++) {
-    for (let to = 0; to <= 2 * reach; to++) {
-      let total = 0;
-      for (const { strengths, share } of probes)
-        total += strengths[(from + (to - from) * share + 0.5) | 0];
-      total *= 1 - (DISTANCE_COST * (Math.abs(from - reach) + Math.abs(to - reach))) / (2 * reach);
-      if (total > best.total) best = { from, to, total };
+/** A straight course across the probes: its steps at the two ends, and how much edge it meets. */
+interface Course {
+  from: number;
+  to: number;
+  total: number;
+}
+
+function bestCourse(probes: Probe[], reach: number): Course {
+  let best: Course = { from: reach, to: reach, total: 0 };
+  function tryAround(middle: Course, range: number, stride: number): void {
+    for (let from = middle.from - range; from <= middle.from + range; from += stride) {
+      for (let to = middle.to - range; to <= middle.to + range; to += stride) {
+        let total = 0;
+        for (const { strengths, share } of probes) {
+          total += strengths[(from + (to - from) * share + 0.5) | 0];
+        }
+        const away = (Math.abs(from - reach) + Math.abs(to - reach)) / (2 * reach);
+        total *= 1 - DISTANCE_COST * away;
+        if (total > best.total) best = { from, to, total };
+      }
     }
   }
+  // An edge is felt a pixel away, so every second course is enough to find it.
+  tryAround(best, reach - 2, 2);
+  tryAround(best, 1, 1);
   return best;
 }
 

@@ -8,7 +8,7 @@ import { searchPage } from './search';
 import { snapOutline } from './snap';
 
 /** How many pixels a side may move between frames and still be followed. */
-const FOLLOW_REACH = 14;
+const FOLLOW_REACH = 16;
 
 function locate(frame: ColourRaster, { previous, afresh }: FrameHint): Quad | null {
   if (previous && !afresh) {

@@ -6,61 +6,63 @@ export const FINGERPRINT_CELLS = 64;
 /** The value of a cell that is as bright as its surroundings. */
 export const PLAIN_PAPER = 128;
 
-/** Fingerprints are compared in square patches of this many cells, inside a blank margin. */
-const PATCH = 10;
-const MARGIN = 2;
+/** Fingerprints are compared in square patches of this many cells, inside a margin. */
+const PATCH = 9;
+const MARGIN = 5;
 
-/** The mean squared departure from plain paper above which a patch holds print and not noise. */
+/** A patch holds print, not noise, above this mean square and this share of the page's mean. */
 const PRINTED = 40;
+const PRINTED_SHARE = 0.05;
 
 /** The correlation from which two patches show the same words. */
 const SAME_WORDS = 0.85;
 
 /** The share of its printed patches that a thumb or a glint may change on the same page. */
-const MOST_CHANGED = 0.25;
+const MOST_CHANGED = 0.2;
 
-/** The two cells, as offsets, whose mean lies a whole or half number of cells away. */
-type Slide = [number, number];
+/** The offsets of the cells in a square grid. */
+function grid(first: number, step: number, count: number): number[] {
+  const stops = Array.from({ length: count }, (_, i) => first + i * step);
+  return stops.flatMap((down) => stops.map((across) => down * FINGERPRINT_CELLS + across));
+}
 
-/** Outlines are inexact, so each patch may slide a little to find its match. Nearest first. */
-const STEPS = [0, -0.5, 0.5, -1, 1, -1.5, 1.5];
-const SLIDES = STEPS.flatMap((down) =>
-  STEPS.map((across): Slide => [
-    Math.floor(down) * FINGERPRINT_CELLS + Math.floor(across),
-    Math.ceil(down) * FINGERPRINT_CELLS + Math.ceil(across),
-  ]),
-);
+const PATCHES = grid(MARGIN, PATCH, (FINGERPRINT_CELLS - 2 * MARGIN) / PATCH);
+const ALL_CELLS = grid(0, 1, PATCH);
+const SOME_CELLS = grid(0, 2, Math.ceil(PATCH / 2));
+/** Print shifts within an outline that is inexact or cut by the frame, so each patch may slide. */
+const SLIDES = grid(1 - MARGIN, 1, 2 * MARGIN - 1);
+const NUDGES = grid(-1, 1, 3);
 
-function comparePatch(
-  a: Bytes,
-  b: Bytes,
-  start: number,
-  [near, far]: Slide,
-): { print: number; correlation: number } {
-  let [aa, ab, bb] = [0, 0, 0];
-  for (let row = 0; row < PATCH; row++) {
-    for (let i = start + row * FINGERPRINT_CELLS, end = i + PATCH; i < end; i++) {
+function printIn(cells: Bytes, patch: number): number {
+  return ALL_CELLS.reduce((sum, i) => sum + (cells[patch + i] - PLAIN_PAPER) ** 2, 0) / PATCH ** 2;
+}
+
+function showsSameWords(a: Bytes, b: Bytes, patch: number): boolean {
+  /** `b` is read `slide` away, and from there half-way to `nudge`. */
+  function correlation(cells: number[], slide: number, nudge = 0): number {
+    let [aa, ab, bb] = [1, 0, 1];
+    for (const cell of cells) {
+      const i = patch + cell;
       const here = a[i] - PLAIN_PAPER;
-      const there = (b[i + near] + b[i + far]) / 2 - PLAIN_PAPER;
+      const there = (b[i + slide] + b[i + slide + nudge]) / 2 - PLAIN_PAPER;
       aa += here * here;
       ab += here * there;
       bb += there * there;
     }
+    return ab / Math.sqrt(aa * bb);
   }
-  return { print: Math.max(aa, bb) / PATCH ** 2, correlation: ab / Math.sqrt(aa * bb + 1) };
+  const matchesNear = (slide: number): boolean =>
+    NUDGES.some((nudge) => correlation(ALL_CELLS, slide, nudge) > SAME_WORDS);
+
+  if (matchesNear(0)) return true;
+  const rough = SLIDES.map((slide) => correlation(SOME_CELLS, slide));
+  return matchesNear(SLIDES[rough.indexOf(Math.max(...rough))]);
 }
 
 export function isSamePage(a: Bytes, b: Bytes): boolean {
-  let [printed, changed] = [0, 0];
-  for (let top = MARGIN; top + PATCH < FINGERPRINT_CELLS; top += PATCH) {
-    for (let left = MARGIN; left + PATCH < FINGERPRINT_CELLS; left += PATCH) {
-      const start = top * FINGERPRINT_CELLS + left;
-      if (comparePatch(a, b, start, SLIDES[0]).print < PRINTED) continue;
-      printed++;
-      const matches = (slide: Slide): boolean =>
-        comparePatch(a, b, start, slide).correlation > SAME_WORDS;
-      if (!SLIDES.some(matches)) changed++;
-    }
-  }
-  return changed <= printed * MOST_CHANGED;
+  const print = PATCHES.map((patch) => Math.max(printIn(a, patch), printIn(b, patch)));
+  const mean = print.reduce((sum, amount) => sum + amount) / print.length;
+  const printed = PATCHES.filter((_, i) => print[i] > Math.max(PRINTED, PRINTED_SHARE * mean));
+  const changed = printed.filter((patch) => !showsSameWords(a, b, patch));
+  return changed.length <= printed.length * MOST_CHANGED;
 }

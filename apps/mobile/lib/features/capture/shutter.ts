@@ -17,7 +17,8 @@ const STEADY_MS = 1000;
 
 /** An outline is lost once frames this far apart, and all between them, have shown none. */
 const LOST_AFTER_MS = 400;
-const SEARCH_EVERY_MS = 600;
+/** Between searches of the whole frame the engine only follows the outline, which is far cheaper. */
+const SEARCH_EVERY_MS = 1000;
 /** The time in which the drawn outline closes about two thirds of a small gap to the found one. */
 const GLIDE_MS = 90;
 
