@@ -28,7 +28,8 @@ const stroke = (from: number, to: number) => [
 test('the pager swipes, and zooms by a pinch or a double tap', async ({ page }) => {
   await openLease(page, 3);
   await picture(page, 1).waitFor();
-  await touch(page, [stroke(350, 30)]);
+  // The finger comes to rest before it lifts, which makes this a drag and not a flick.
+  await touch(page, [stroke(350, 30)], () => page.waitForTimeout(200));
   await expect(page.getByText('Page 2 of 3')).toBeVisible();
 
   const width = async () => Math.round((await picture(page, 2).boundingBox()).width);

@@ -56,6 +56,12 @@ export default function SettingsRoute(): ReactNode {
           />
         </SettingsGroup>
         <SettingsGroup label={words.yours}>
+          <SettingsRow
+            icon="draw"
+            tone="sign"
+            label={strings.markup.signatures.title}
+            onPress={() => router.navigate('/signatures')}
+          />
           <AppLockRow />
           <SettingsRow
             icon="backup-restore"

@@ -15,6 +15,7 @@ type Props = { pages: Page[]; index: number; size: Size; onChange: (index: numbe
 
 /** The page in view and one on either side: never more than three full images. */
 const WINDOW = 2;
+const FLICK_SPEED = 250;
 const TURN = { type: 'timing', duration: 220 } as const;
 
 export function Pager({ pages, index, size, onChange }: Props): ReactNode {
@@ -29,22 +30,22 @@ export function Pager({ pages, index, size, onChange }: Props): ReactNode {
   }, [index]);
 
   const progress = useSharedValue(index);
-  const [width, count] = [size.width, pages.length];
+  const count = pages.length;
   const configurePan = useCallback(
     (pan: CarouselPanGesture) => {
       const turnTo = (target: number): void =>
         carousel.current?.scrollTo({ index: target, animated: true });
       // Taps and pinches are left to the page.
       pan.activeOffsetX([-10, 10]).maxPointers(1);
-      // The carousel turns only on a flick; a slow drag past the middle should turn too.
-      pan.onEnd(({ translationX }) => {
+      // The carousel settles on the nearest page. A flick turns one page, however short it is.
+      pan.onEnd(({ velocityX }) => {
         'worklet';
-        const target = Math.round(progress.value);
-        if (Math.abs(translationX) > width / 2 && target >= 0 && target < count)
+        const target = velocityX < 0 ? Math.ceil(progress.value) : Math.floor(progress.value);
+        if (Math.abs(velocityX) > FLICK_SPEED && target >= 0 && target < count)
           scheduleOnRN(turnTo, target);
       });
     },
-    [progress, width, count],
+    [progress, count],
   );
 
   return (
@@ -56,6 +57,8 @@ export function Pager({ pages, index, size, onChange }: Props): ReactNode {
       itemSize={size.width}
       style={size}
       animation={TURN}
+      snapMode="nearest"
+      snapMomentum={0}
       renderWindowSize={WINDOW}
       scrollEnabled={zoomedId === null}
       onConfigurePanGesture={configurePan}

@@ -5,6 +5,7 @@ import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-tool
 import type { Page } from '../../lib/features/documents/types';
 import { strings } from '../../lib/i18n';
 import { sizes } from '../../lib/theme/tokens';
+import { MarksLayer } from '../page/MarksLayer';
 import { PagePicture } from '../page/PagePicture';
 import { PageStatus } from './PageStatus';
 
@@ -43,7 +44,9 @@ export const ZoomablePage = memo(function ZoomablePage({
         onGestureEnd={() => onZoom((zoom.current?.getState().scale ?? 1) > 1.05 ? page.id : null)}
       >
         <View accessible role="img" aria-label={strings.document.page(number)}>
-          <PagePicture page={page} path={page.processedPath ?? page.originalPath} bounds={bounds} />
+          <PagePicture page={page} path={page.processedPath ?? page.originalPath} bounds={bounds}>
+            {(unrotated) => <MarksLayer marks={page.marks} size={unrotated} />}
+          </PagePicture>
         </View>
       </ResumableZoom>
       <PageStatus status={page.status} />

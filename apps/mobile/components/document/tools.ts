@@ -38,6 +38,20 @@ export const documentTools: DocumentTool[] = [
   },
   { label: words.edit, icon: 'crop-rotate', tone: 'edit', start: ({ open }) => open('edit') },
   {
+    label: words.sign,
+    icon: 'draw',
+    tone: 'sign',
+    needsReadyPage: true,
+    start: ({ open }) => open('sign'),
+  },
+  {
+    label: words.highlight,
+    icon: 'marker',
+    tone: 'highlight',
+    needsReadyPage: true,
+    start: ({ open }) => open('highlight'),
+  },
+  {
     label: words.protect,
     icon: 'lock-outline',
     tone: 'protect',

@@ -45,14 +45,14 @@ export const DocumentCard = memo(function DocumentCard({
   const selecting = selected !== undefined;
   const held = useRef(false);
   const longPress: PressableProps = {
+    onTouchStart: () => (held.current = false),
     onLongPress() {
       held.current = true;
       onMenu(summary);
     },
-    onPressOut(event) {
+    onTouchEnd(event) {
       // A browser would turn the lifted finger into a tap on the menu that has opened under it.
       if (held.current && event.cancelable) event.preventDefault();
-      held.current = false;
     },
   };
   const side = width - 2 * PADDING - 4;

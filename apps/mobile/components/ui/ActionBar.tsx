@@ -21,7 +21,7 @@ export interface BarAction {
 
 type Props = { label: string; actions: BarAction[]; busy?: boolean };
 
-const NARROWEST = 70;
+const NARROWEST = 64;
 const WIDEST = 104;
 /** A screen at least this tall can spare a second row. */
 const TALL = 720;
@@ -35,7 +35,7 @@ export function ActionBar({ label, actions, busy }: Props): ReactNode {
     actions.length > fitting && height >= TALL ? Math.ceil(actions.length / 2) : actions.length;
   const scrolls = perRow > fitting;
   const cell = Math.floor(
-    scrolls ? width / (fitting + 0.5) : Math.min(width / perRow, WIDEST * fontScale),
+    scrolls ? width / (fitting - 0.5) : Math.min(width / perRow, WIDEST * fontScale),
   );
 
   const buttons = actions.map((action) => (
