@@ -18,7 +18,7 @@ const SAFE_SHRINK = 1.25;
 
 /** Reads only the part of the photo that the outline covers, and stretches it over `size`. */
 function straighten<Raster>(
-  { bitmap, corners }: Photo,
+  { bitmap, corners, lastUse }: Photo,
   size: Size,
   read: (picture: ImageBitmap, part: Box, size: Size) => Raster,
   warp: (source: Raster, outline: Quad, size: Size) => Raster,
@@ -34,8 +34,10 @@ function straighten<Raster>(
   const shrink = excess > SAFE_SHRINK ? excess : 1;
   // Sampling needs two pixels each way.
   const [width, height] = [w, h].map((side) => Math.max(2, Math.round(side / shrink)));
+  const source = read(bitmap, { x, y, w, h }, { width, height });
+  if (lastUse) bitmap.close();
   return warp(
-    read(bitmap, { x, y, w, h }, { width, height }),
+    source,
     mapQuad(outline, (p) => ({ x: ((p.x - x) * width) / w, y: ((p.y - y) * height) / h })),
     size,
   );

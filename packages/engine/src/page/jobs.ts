@@ -5,7 +5,7 @@ import type { Mark } from '../model/marks';
 import { type Look, QUALITIES, type Quality, type Sheet, type Shot } from '../model/sheet';
 import type { Job } from '../worker/job';
 import { correctColour } from './correct';
-import { withLayout } from './layout';
+import { forLastUse, withLayout } from './layout';
 import { FILTERS, paintPage } from './looks';
 import { naturalSize } from './proportions';
 import { renderSheet } from './render';
@@ -27,7 +27,7 @@ function renderPage({
     // With no greys to soften them, letters need twice the pixels.
     const detail = longEdgeOf(layout.size) * (look === 'bw' ? 2 : 1);
     const limit = longEdge ?? Math.min(Math.round(detail), PAGE_EDGE);
-    const { canvas } = paintPage(layout, look, withLongEdge(layout.size, limit));
+    const { canvas } = paintPage(forLastUse(layout), look, withLongEdge(layout.size, limit));
     return screenCopies(canvas, { marks, limit, extension: look === 'bw' ? 'png' : 'jpg' });
   });
 }

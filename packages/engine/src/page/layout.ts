@@ -10,6 +10,8 @@ import { CARD, naturalSize } from './proportions';
 export interface Photo {
   bitmap: ImageBitmap;
   corners: Quad;
+  /** Frees the bitmap as soon as it is read, before the page's own pixels take their room. */
+  lastUse?: boolean;
 }
 
 export interface Layout {
@@ -56,6 +58,10 @@ export function withLayout<Result>(
       use(layCard([photo, { bitmap: reverse, corners: back.corners }], physicalSize ?? PAPERS.a4)),
     );
   });
+}
+
+export function forLastUse({ size, photos }: Layout): Layout {
+  return { size, photos: photos.map((photo) => ({ ...photo, lastUse: true })) };
 }
 
 /** Starting each outline at another corner turns the page at no cost. */

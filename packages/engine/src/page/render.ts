@@ -5,7 +5,7 @@ import { drawMarks, needsColour } from '../marks/draw';
 import type { Size } from '../model/plane';
 import type { Sheet } from '../model/sheet';
 import { footerStrip } from './footer';
-import { turnLayout, withLayout } from './layout';
+import { forLastUse, turnLayout, withLayout } from './layout';
 import { blackAndWhitePage, paintPage } from './looks';
 import { stampBits } from './stamp';
 
@@ -55,7 +55,7 @@ export function renderSheet(
   { longEdge, footer, fax = false }: RenderOptions,
 ): Promise<RenderedPage> {
   return withLayout(sheet, (unturned) => {
-    const layout = turnLayout(unturned, sheet.rotation);
+    const layout = forLastUse(turnLayout(unturned, sheet.rotation));
     const size = withLongEdge(layout.size, longEdge);
     const oneBit = fax || (sheet.look === 'bw' && !needsColour(sheet.marks));
     const page = oneBit ? blackAndWhitePage(layout, size) : paintPage(layout, sheet.look, size);
