@@ -15,6 +15,7 @@ const receivedTypes = ['application/pdf', 'image/*'];
 
 /** Asked for by a library or by Expo's template, for something that Flatleaf does not do. */
 const unusedPermissions = [
+  'ACCESS_WIFI_STATE',
   'READ_EXTERNAL_STORAGE',
   'READ_MEDIA_IMAGES',
   'READ_MEDIA_VISUAL_USER_SELECTED',

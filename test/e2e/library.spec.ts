@@ -83,7 +83,7 @@ test('documents are sorted, renamed by a long press, and found by title', async 
   await button(page, 'Search').click();
   for (const [typed, outcome] of [
     ['CAFE', '1 result'],
-    ['bill', '2 results'],
+    ['b', '2 results'],
     ['tiger', 'Nothing found'],
     ['収書', '1 result'],
   ]) {

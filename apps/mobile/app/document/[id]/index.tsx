@@ -1,5 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { DocumentHeader } from '../../../components/document/DocumentHeader';
 import { DocumentNotice } from '../../../components/document/DocumentNotice';
@@ -18,7 +18,15 @@ export default function DocumentRoute(): ReactNode {
   const { page } = useLocalSearchParams<{ page?: string }>();
   const { desk } = usePalette();
   const { id, pages, pageOrder } = useOpenDocument();
-  const [index, setIndex] = useCurrentPage(pageOrder, page);
+  const [index, turnTo] = useCurrentPage(pageOrder, page);
+  const setIndex = useCallback(
+    (next: number) => {
+      turnTo(next);
+      // Cleared, so that a tool can come back naming the same page again.
+      if (page) router.setParams({ page: undefined });
+    },
+    [turnTo, page],
+  );
   const [exporting, setExporting] = useState<'share' | 'print' | null>(null);
   return (
     <Screen>

@@ -1,4 +1,4 @@
-// Renders the app's icons from assets/mark.svg: `npx tsx dev/icons.mts`.
+// Renders the app's icons from assets/mark.svg: `npx tsx dev/icons.ts`.
 import sharp from 'sharp';
 
 const ASSETS = 'apps/mobile/assets';
