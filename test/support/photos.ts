@@ -1,3 +1,4 @@
+import type { ColourRaster } from '@flatleaf/engine/image/raster';
 import type { Bytes } from '@flatleaf/engine/model/bytes';
 import type { Quad, Size } from '@flatleaf/engine/model/plane';
 import { createCanvas, type Canvas } from '@napi-rs/canvas';
@@ -36,4 +37,20 @@ export function deskPhoto(
 ): Picture & { corners: Quad } {
   const photo = drawPhoto(nodeSurface, options);
   return { ...encode(photo, options.format ?? 'jpeg'), corners: photo.corners };
+}
+
+export function pixelsOfSurface(surface: Surface): ColourRaster {
+  const { data, width, height } = surface.getImageData(
+    0,
+    0,
+    surface.canvas.width,
+    surface.canvas.height,
+  );
+  return { data, width, height };
+}
+
+/** A page on a desk as a decoded camera frame, by default of 480×640. */
+export function deskFrame(options: PhotoOptions = {}): ColourRaster & { corners: Quad } {
+  const { surface, corners } = drawPhoto(nodeSurface, { width: 480, height: 640, ...options });
+  return { ...pixelsOfSurface(surface), corners };
 }

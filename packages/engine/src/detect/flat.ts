@@ -1,8 +1,8 @@
 import { FULL_FRAME, scaleQuad } from '../geometry/quad';
 import { luminance, pixelsOf, type ColourRaster } from '../image/raster';
 import type { Quad } from '../model/plane';
-import type { Cues } from './cues';
 import type { Evidence } from './evidence';
+import type { Cues } from './judge';
 import { depthInside, sidesOf, type Line } from './line';
 import { PRINT_CELL } from './print';
 

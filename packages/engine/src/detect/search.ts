@@ -2,9 +2,9 @@ import { FULL_FRAME, mapQuad, overlapArea, polygonArea, scaleQuad } from '../geo
 import type { ColourRaster } from '../image/raster';
 import type { Point, Quad } from '../model/plane';
 import { proposeOutlines } from './candidates';
-import { readCues, type Cues } from './cues';
 import { gatherEvidence } from './evidence';
 import { isPartOfFlatImage } from './flat';
+import { judge } from './judge';
 import { sidesOf } from './line';
 import { snapOutline } from './snap';
 
@@ -13,54 +13,9 @@ export const SEARCH_EDGE = 640;
 
 const SNAP_REACH = 6;
 
-type Weights = Partial<Cues>;
-
-/** Which of a picture's outlines is its page. Like the next, it was fitted to labelled photos. */
-const RANKING: Weights = {
-  borders: -8.5,
-  edge: 8.5,
-  weakestStep: 6.5,
-  meeting: 8.5,
-  worstOverrun: -7.5,
-  stripe: -4.5,
-  lighter: 3.5,
-  weakestContrast: 5,
-  white: 6,
-  keyPrint: 7,
-  cutPrint: -7,
-  crossedPrint: -2,
-  aligned: 12,
-  skew: -3.5,
-  standardShape: 2.5,
-  offCentre: -6,
-};
-
-/** Whether the best outline is a page at all: the odds, as a logarithm, are this sum less the bar. */
-const LIKENESS: Weights = {
-  borders: -2,
-  step: 11,
-  worstOverrun: -2.5,
-  lighter: 1,
-  white: 1,
-  smooth: 4.5,
-  keyPrint: 6,
-  density: 1.5,
-  cutPrint: -6,
-  crossedPrint: -6,
-  standardShape: 1.5,
-  offCentre: -12,
-};
-const LIKENESS_BAR = 12.5;
-
 /** The head start of the outline already on screen, so that a near tie does not make it jump. */
 const LOYALTY = 30;
-
-function weigh(cues: Cues, weights: Weights): number {
-  return Object.entries(weights).reduce(
-    (sum, [cue, weight]) => sum + weight * cues[cue as keyof Cues],
-    0,
-  );
-}
+const SAME_OUTLINE = 0.85;
 
 /** Intersection over union. */
 export function agreement(a: Quad, b: Quad): number {
@@ -94,19 +49,16 @@ export function searchPage(picture: ColourRaster, previous: Quad | null = null):
   const toFraction = ({ x, y }: Point): Point => ({ x: x / width, y: y / height });
   const loyalty = (corners: Quad): number =>
     previous
-      ? LOYALTY * Math.max(0, agreement(corners, scaleQuad(previous, evidence.scene)) - 0.85)
+      ? LOYALTY *
+        Math.max(0, agreement(corners, scaleQuad(previous, evidence.scene)) - SAME_OUTLINE)
       : 0;
   const [best] = proposeOutlines(evidence)
     .map((candidate) => {
-      const cues = readCues(candidate, evidence);
-      return {
-        corners: candidate.corners,
-        cues,
-        score: weigh(cues, RANKING) + loyalty(candidate.corners),
-      };
+      const { cues, rank, isPage } = judge(candidate, evidence);
+      return { corners: candidate.corners, cues, isPage, rank: rank + loyalty(candidate.corners) };
     })
-    .sort((a, b) => b.score - a.score);
-  if (!best || weigh(best.cues, LIKENESS) < LIKENESS_BAR) return null;
+    .sort((a, b) => b.rank - a.rank);
+  if (!best?.isPage) return null;
   if (isPartOfFlatImage(picture, evidence, best.corners, best.cues)) return null;
   const { corners } = snapOutline(picture, mapQuad(best.corners, toFraction), SNAP_REACH);
   return {
