@@ -1,0 +1,5 @@
+import type { Job } from '../worker/job';
+import { previewFax } from './preview';
+import { drawFaxReport } from './report';
+
+export const faxJobs = { previewFax, drawFaxReport } satisfies Record<string, Job>;
