@@ -14,11 +14,25 @@ export function heightOf({ top, bottom }: Bounds): number {
   return bottom - top;
 }
 
+export function areaOf(bounds: Bounds): number {
+  return widthOf(bounds) * heightOf(bounds);
+}
+
+/** Halfway across. */
+export function centreOf({ left, right }: Pick<Bounds, 'left' | 'right'>): number {
+  return (left + right) / 2;
+}
+
+/** Halfway down. */
 export function middleOf({ top, bottom }: Bounds): number {
   return (top + bottom) / 2;
 }
 
-/** How many rows two shapes share. Negative for the gap between them. */
+/** How many columns two shapes share. Negative for the gap between them. */
+export function sharedWidth(a: Bounds, b: Bounds): number {
+  return Math.min(a.right, b.right) - Math.max(a.left, b.left);
+}
+
 export function sharedHeight(a: Bounds, b: Bounds): number {
   return Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
 }
@@ -34,4 +48,19 @@ export function extend(whole: Bounds, part: Bounds): void {
   whole.top = Math.min(whole.top, part.top);
   whole.right = Math.max(whole.right, part.right);
   whole.bottom = Math.max(whole.bottom, part.bottom);
+}
+
+/** Finds quickly the items within `reach` above or below a shape, and a few more. */
+export function indexByRow<Item extends Bounds>(
+  items: Item[],
+  reach: number,
+): (shape: Bounds) => Item[] {
+  const rows: Item[][] = [];
+  const rowAt = (y: number): number => Math.max(0, Math.floor(y / reach));
+  for (const item of items) {
+    for (let row = rowAt(item.top); row <= rowAt(item.bottom); row++) (rows[row] ??= []).push(item);
+  }
+  return ({ top, bottom }) => [
+    ...new Set(rows.slice(rowAt(top - reach), rowAt(bottom + reach) + 1).flat()),
+  ];
 }

@@ -1,3 +1,5 @@
+import { createGrid, erode, type Grid, inCells, quantile } from '../image/grid';
+import { clamp } from '../geometry/quad';
 import { createGrey, type GreyRaster } from '../image/raster';
 import { type Bounds, extend } from './bounds';
 
@@ -9,39 +11,47 @@ export interface Blot extends Bounds {
   area: number;
 }
 
-const CELL_BITS = 3;
+const CELL = 8;
 /** Anything fainter is the paper's grain, or print showing through from its other side. */
-const FAINTEST_INK = 36;
-const SHARE_OF_DARKEST = 0.45;
+const FAINTEST_INK = 40;
+const SHARE_OF_DARKEST = 0.4;
 
-/** Marks what is dark for its surroundings on an evenly lit page, so faint print counts too. */
+function darkestOfCells(page: GreyRaster): Grid {
+  const { width, height, data } = page;
+  const darkest = createGrid(inCells(page, CELL));
+  for (let top = 0, cell = 0; top < height; top += CELL) {
+    const end = Math.min(top + CELL, height) * width;
+    for (let left = 0; left < width; left += CELL) {
+      const across = Math.min(CELL, width - left);
+      let least = 255;
+      for (let row = top * width + left; row < end; row += width) {
+        for (let i = row; i < row + across; i++) if (data[i] < least) least = data[i];
+      }
+      darkest.data[cell++] = least;
+    }
+  }
+  return darkest;
+}
+
+/** Marks what is dark for its surroundings on a white page, so faint print counts too. */
 export function findInk(page: GreyRaster): InkMask {
   const { width, height, data } = page;
-  const columns = (width >> CELL_BITS) + 3;
-  const darkest = new Uint8Array(columns * ((height >> CELL_BITS) + 3)).fill(255);
-  for (let y = 0, i = 0; y < height; y++) {
-    const row = ((y >> CELL_BITS) + 1) * columns + 1;
-    for (let x = 0; x < width; x++, i++) {
-      const cell = row + (x >> CELL_BITS);
-      if (data[i] < darkest[cell]) darkest[cell] = data[i];
-    }
-  }
-
-  const limits = new Uint8Array(darkest.length);
-  for (let cell = columns + 1; cell < limits.length - columns - 1; cell++) {
-    let low = 255;
-    for (let near = cell - columns; near <= cell + columns; near += columns) {
-      low = Math.min(low, darkest[near - 1], darkest[near], darkest[near + 1]);
-    }
-    limits[cell] = 255 - Math.max(FAINTEST_INK, (255 - low) * SHARE_OF_DARKEST);
-  }
+  const darkest = darkestOfCells(page);
+  const darkestAround = erode(darkest, 1).data;
+  const grain = 255 - quantile(darkest.data, 0.7);
+  const faintest = clamp(2.5 * grain, FAINTEST_INK, 2 * FAINTEST_INK);
 
   const ink = createGrey(page);
-  const marks = ink.data;
-  for (let y = 0, i = 0; y < height; y++) {
-    const row = ((y >> CELL_BITS) + 1) * columns + 1;
-    for (let x = 0; x < width; x++, i++) {
-      if (data[i] < limits[row + (x >> CELL_BITS)]) marks[i] = 1;
+  const inked = ink.data;
+  for (let top = 0, cell = 0; top < height; top += CELL) {
+    const end = Math.min(top + CELL, height) * width;
+    for (let left = 0; left < width; left += CELL, cell++) {
+      const limit = (255 - Math.max(faintest, (255 - darkestAround[cell]) * SHARE_OF_DARKEST)) | 0;
+      if (darkest.data[cell] >= limit) continue;
+      const across = Math.min(CELL, width - left);
+      for (let row = top * width + left; row < end; row += width) {
+        for (let i = row; i < row + across; i++) inked[i] = (data[i] - limit) >>> 31;
+      }
     }
   }
   return ink;

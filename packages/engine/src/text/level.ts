@@ -1,7 +1,7 @@
 import { project, squareToQuad } from '../geometry/homography';
 import { boundingBox, boxCorners, mapQuad } from '../geometry/quad';
-import { type GreyRaster, toColour, toGrey } from '../image/raster';
-import { warpColour } from '../image/warp';
+import type { GreyRaster } from '../image/raster';
+import { warpGrey } from '../image/warp';
 import type { Box, Point, Quad, Rotation } from '../model/plane';
 import { type Bounds, enclose, heightOf, widthOf } from './bounds';
 import type { Survey } from './survey';
@@ -14,7 +14,6 @@ export interface Levelled {
   toPage: (bounds: Bounds) => Box;
 }
 
-const LETTER_HEIGHT = 20;
 const MOST_PIXELS = 12e6;
 
 function rotate({ x, y }: Point, degrees: number): Point {
@@ -26,7 +25,12 @@ function cornersOf(bounds: Bounds): Quad {
   return boxCorners({ x: bounds.left, y: bounds.top, w: widthOf(bounds), h: heightOf(bounds) });
 }
 
-export function level(page: GreyRaster, survey: Survey, turn: Rotation): Levelled {
+export function level(
+  page: GreyRaster,
+  survey: Survey,
+  turn: Rotation,
+  letterHeight: number,
+): Levelled {
   const angle = turn - survey.skew;
   const margin = 2 * survey.letterHeight;
   const text = enclose(
@@ -36,7 +40,7 @@ export function level(page: GreyRaster, survey: Survey, turn: Rotation): Levelle
     }),
   );
   const scale = Math.min(
-    LETTER_HEIGHT / survey.letterHeight,
+    letterHeight / survey.letterHeight,
     Math.sqrt(MOST_PIXELS / (widthOf(text) * heightOf(text))),
   );
   const [width, height] = [Math.ceil(widthOf(text) * scale), Math.ceil(heightOf(text) * scale)];
@@ -45,7 +49,7 @@ export function level(page: GreyRaster, survey: Survey, turn: Rotation): Levelle
     mapQuad(outline, ({ x, y }) => ({ x: x / page.width, y: y / page.height })),
   );
   return {
-    picture: toGrey(warpColour(toColour(page), outline, { width, height })),
+    picture: warpGrey(page, outline, { width, height }),
     letterHeight: survey.letterHeight * scale,
     toPage: (bounds) =>
       boundingBox(

@@ -1,5 +1,5 @@
-import { type Bounds, enclose, heightOf, middleOf, sharedHeight, widthOf } from './bounds';
-import { bandAt, type Phrase } from './phrases';
+import { enclose, heightOf, indexByRow, middleOf, sharedHeight, widthOf } from './bounds';
+import { bandNear, leftToRight, type Phrase } from './phrases';
 import { bestOf, medianOf } from './statistics';
 
 /** Phrases side by side, from left to right. */
@@ -12,44 +12,68 @@ const FEWEST_COLUMN_LINES = 3;
 
 const isProse = (phrase: Phrase): boolean => widthOf(phrase) > SHORTEST_PROSE * phrase.size;
 
-/** Parts the phrases around the clear channel just left of one: above, left, right and below. */
-function splitBeside(start: Phrase, phrases: Phrase[]): Phrase[][] {
+/** The parts of a page around a gap between two columns, in the order that they are read. */
+type Split = Record<'above' | 'left' | 'right' | 'inset' | 'below', Phrase[]>;
+
+/** Follows the clear channel just left of a phrase up and down, until text crosses it. */
+function splitBeside(start: Phrase, phrases: Phrase[], flanked: Set<Phrase>): Split {
   const x = start.left - 0.7 * start.size;
-  const barriers = phrases.filter(({ left, right }) => left < x && right > x);
-  const top = Math.max(...barriers.filter((b) => b.top < start.top).map((b) => b.bottom));
-  const bottom = Math.min(...barriers.filter((b) => b.top >= start.top).map((b) => b.top));
-  const parts: Phrase[][] = [[], [], [], []];
+  const crosses = ({ left, right }: Phrase): boolean => left < x && right > x;
+  const ends = phrases.filter((phrase) => crosses(phrase) && !flanked.has(phrase));
+  const top = Math.max(...ends.filter((end) => end.top < start.top).map((end) => end.bottom));
+  const bottom = Math.min(...ends.filter((end) => end.top >= start.top).map((end) => end.top));
+  const split: Split = { above: [], left: [], right: [], inset: [], below: [] };
   for (const phrase of phrases) {
-    const side = phrase.left < x ? 1 : 2;
-    parts[middleOf(phrase) < top ? 0 : middleOf(phrase) > bottom ? 3 : side].push(phrase);
+    if (middleOf(phrase) < top) split.above.push(phrase);
+    else if (middleOf(phrase) > bottom) split.below.push(phrase);
+    else if (crosses(phrase)) split.inset.push(phrase);
+    else split[phrase.left < x ? 'left' : 'right'].push(phrase);
   }
-  return parts;
+  return split;
 }
 
-/** How many lines of running text a would-be column has. None if it is mostly short entries. */
+/** How many lines of running text a would-be column has. None if many are short entries. */
 function columnLines(phrases: Phrase[]): number {
   const lines = phrases.filter(isProse).length;
-  return lines >= FEWEST_COLUMN_LINES && lines > 0.4 * phrases.length ? lines : 0;
+  return lines >= FEWEST_COLUMN_LINES && lines > 0.55 * phrases.length ? lines : 0;
 }
 
 function toBlocks(phrases: Phrase[]): Phrase[][] {
-  const splits = phrases.filter(isProse).map((start) => splitBeside(start, phrases));
-  const best = bestOf(splits, ([, left, right]) => Math.min(columnLines(left), columnLines(right)));
-  return best ? best.flatMap(toBlocks) : [phrases];
+  const near = indexByRow(phrases, medianOf(phrases, heightOf));
+  // A caption set between two columns does not end them.
+  const flanked = new Set(
+    phrases.filter((phrase) => {
+      const level = near(phrase).filter(
+        (other) => other !== phrase && sharedHeight(phrase, other) > 0,
+      );
+      return (
+        level.some(isProse) &&
+        level.some(({ right }) => right < phrase.left) &&
+        level.some(({ left }) => left > phrase.right)
+      );
+    }),
+  );
+  const best = bestOf(
+    phrases.filter(isProse).map((start) => splitBeside(start, phrases, flanked)),
+    ({ left, right, inset }) => Math.min(columnLines(left), columnLines(right)) - inset.length,
+  );
+  return best ? Object.values(best).flatMap(toBlocks) : [phrases];
+}
+
+/** Above zero when one phrase carries on where another ends; higher when they are more level. */
+function continuity(before: Phrase, phrase: Phrase): number {
+  const [a, b] = [before, phrase].map(({ letters }) => bandNear(letters, phrase.left));
+  return sharedHeight(a, b) / Math.max(heightOf(a), heightOf(b)) - 0.35;
 }
 
 function toRows(block: Phrase[]): Row[] {
-  const rows: { phrases: Row; end: Bounds }[] = [];
-  for (const phrase of block.toSorted((a, b) => a.left - b.left)) {
-    const [start, end] = [0, phrase.letters.length].map((i) => bandAt(phrase.letters, i));
-    const row = bestOf(
-      rows,
-      (row) => sharedHeight(row.end, start) / Math.max(heightOf(row.end), heightOf(start)) - 0.35,
-    );
-    if (row) Object.assign(row, { end, phrases: [...row.phrases, phrase] });
-    else rows.push({ end, phrases: [phrase] });
+  const rows: Row[] = [];
+  for (const phrase of block.toSorted(leftToRight)) {
+    const row = bestOf(rows, (row) => continuity(row[row.length - 1], phrase));
+    if (row) row.push(phrase);
+    else rows.push([phrase]);
   }
-  return rows.map((row) => row.phrases).sort((a, b) => middleOf(enclose(a)) - middleOf(enclose(b)));
+  return rows.sort((a, b) => middleOf(enclose(a)) - middleOf(enclose(b)));
 }
 
 /** A paragraph starts after a wider gap than usual, or with an indent after a short line. */

@@ -4,69 +4,114 @@ import type { Rotation } from '../model/plane';
 import type { Word } from '../model/words';
 import { inReadingOrder } from './order';
 import type { Phrase } from './phrases';
-import { sumOf } from './statistics';
-import { cutStrip } from './strips';
+import { confidenceOf, isLegible, lettersIn, proofread, skim } from './proofread';
+import { runsOn, splitRun } from './spacing';
+import { bestOf, sumOf } from './statistics';
+import { cutStrip, type Strip } from './strips';
 import type { LineReader, Reading } from './tesseract';
-import { findText, type View } from './view';
+import { findText, type PageText, type View } from './view';
 
-/** Phrases that are read in one go, and what follows them. */
-interface Passage {
-  phrases: Phrase[];
-  after: Word['after'];
-  words?: ReadWord[];
+/** Neighbours in a row, which are read in one go. */
+type Passage = Phrase[];
+
+interface Transcript {
+  passage: Passage;
+  strip: Strip;
+  words: Reading[];
 }
 
-type ReadWord = Word & Pick<Reading, 'confidence'>;
-
-// Tesseract's confidence, from 0 to 100.
-const CLEARLY_TEXT = 75;
-const NOISE = 40;
-
-const TRIAL_PASSAGES = 3;
-const UNSPACED = /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\uff00-\uffef]/u;
-
-export function confidenceOf(words: Pick<Reading, 'text' | 'confidence'>[]): number {
-  const letters = sumOf(words, ({ text }) => text.length);
-  return letters && sumOf(words, ({ text, confidence }) => text.length * confidence) / letters;
+/** A view, its passages from longest to shortest, and a first reading of the first few. */
+interface Trial {
+  view: View;
+  passages: Passage[];
+  drafts: Transcript[];
+  confidence: number;
 }
+
+const LETTER_HEIGHT = 20;
+const TRIAL_PASSAGES = 4;
+/** Smudges, and lines that are upside down or sideways, are not read this confidently. */
+const CLEARLY_TEXT = 0.75;
+/** With this much more noise than text, only the grain of a picture is left to read. */
+const PATIENCE = 60;
+
+const lengthOf = (passage: Passage): number => sumOf(passage, ({ letters }) => letters.length);
 
 function belongTogether(a: Phrase, b: Phrase): boolean {
   const [small, large] = [Math.min(a.size, b.size), Math.max(a.size, b.size)];
   return b.left - a.right < 3 * large && large < 1.7 * small;
 }
 
-function toPassages({ phrases }: View): Passage[] {
+function toPassages(phrases: Phrase[]): Passage[] {
   const passages: Passage[] = [];
-  const last = (): Passage => passages[passages.length - 1];
-  for (const paragraph of inReadingOrder(phrases)) {
-    for (const row of paragraph) {
-      row.forEach((phrase, i) => {
-        if (i > 0 && belongTogether(row[i - 1], phrase)) last().phrases.push(phrase);
-        else passages.push({ phrases: [phrase], after: ' ' });
-      });
-      last().after = '\n';
-    }
-    last().after = '\n\n';
+  for (const row of inReadingOrder(phrases).flat()) {
+    row.forEach((phrase, i) => {
+      if (i === 0 || !belongTogether(row[i - 1], phrase)) passages.push([]);
+      passages[passages.length - 1].push(phrase);
+    });
   }
-  return passages;
+  return passages.sort((a, b) => lengthOf(b) - lengthOf(a));
 }
 
-function spaceBetween(word: string, next: string): Word['after'] {
-  return UNSPACED.test(word.slice(-1)) || UNSPACED.test(next[0]) ? '' : ' ';
+function draft(passage: Passage, view: View, read: LineReader): Transcript {
+  const strip = cutStrip(view.picture, passage);
+  return { passage, strip, words: skim(strip, read) };
 }
 
-function readPassage({ phrases, after }: Passage, view: View, read: LineReader): ReadWord[] {
-  const { picture, locate } = cutStrip(view.picture, phrases);
-  return read(picture).map(({ text, left, right, confidence }, i, all) => ({
-    text,
-    confidence,
-    box: view.toPage(locate(left, right)),
-    turn: view.turn,
-    after: i + 1 < all.length ? spaceBetween(text, all[i + 1].text) : after,
-  }));
+/** Tries the four turns on a few lines, the likeliest first, until one is clearly right. */
+function chooseTurn(text: PageText, likelyTurn: Rotation, read: LineReader): Trial | undefined {
+  const first = turnBy(likelyTurn, text.sideways === (likelyTurn % 180 !== 0) ? 0 : 90);
+  const trials: Trial[] = [];
+  for (const further of [0, 180, 90, 270]) {
+    const view = text.view(turnBy(first, further), LETTER_HEIGHT);
+    const passages = toPassages(view.phrases);
+    const drafts = passages.slice(0, TRIAL_PASSAGES).map((passage) => draft(passage, view, read));
+    const words = drafts.flatMap(({ words }) => words);
+    // A letter or two can look right by chance.
+    const confidence = (confidenceOf(words) * lettersIn(words)) / (lettersIn(words) + 3);
+    trials.push({ view, passages, drafts, confidence });
+    if (confidence >= CLEARLY_TEXT) break;
+  }
+  return bestOf(trials, ({ view, confidence }) => confidence * (view.turn === first ? 1.05 : 1));
 }
 
-/** The words of a corrected page. `likelyTurn` is tried first, if the lines run its way. */
+function transcribe(
+  { view, passages, drafts }: Trial,
+  read: LineReader,
+  progress: (fraction: number) => void,
+): Transcript[] {
+  const total = sumOf(passages, lengthOf);
+  const legible: Transcript[] = [];
+  let [done, noise] = [0, 0];
+  for (const [i, passage] of passages.entries()) {
+    const { strip, words: skimmed } = drafts[i] ?? draft(passage, view, read);
+    const words = proofread(skimmed, strip, read);
+    const isText = isLegible(words);
+    if (isText) legible.push({ passage, strip, words });
+    noise = isText ? Math.max(0, noise - lettersIn(words)) : noise + 1;
+    if (noise > PATIENCE) break;
+    done += lengthOf(passage);
+    progress(done / total);
+  }
+  // Among much noise, some passes for text by chance.
+  const mostlyNoise = legible.length < passages.length / 3;
+  return legible.filter(
+    ({ words }) => !mostlyNoise || (lettersIn(words) > 3 && confidenceOf(words) > CLEARLY_TEXT),
+  );
+}
+
+/** Without serifs, "I" and "Il" are bare strokes, which Tesseract takes for bars. */
+function spelling({ text }: Reading, next: Reading | undefined): string {
+  return /^\|\|?$/.test(text) && /^\p{Ll}+[,.]?$/u.test(next?.text ?? '')
+    ? 'Il'.slice(0, text.length)
+    : text;
+}
+
+function endWith(after: Word['after'], words: Word[]): Word[] {
+  return words.map((word, i) => (i === words.length - 1 ? { ...word, after } : word));
+}
+
+/** The words of a corrected page, in reading order, whichever way it lies. */
 export function readPage(
   page: GreyRaster,
   likelyTurn: Rotation,
@@ -74,31 +119,32 @@ export function readPage(
   progress: (fraction: number) => void,
 ): Word[] {
   const text = findText(page);
-  if (!text) return [];
-  const first = turnBy(likelyTurn, text.sideways === (likelyTurn % 180 !== 0) ? 0 : 90);
-  let best: { view: View; passages: Passage[]; score: number } | undefined;
-  for (const extra of [0, 180, 90, 270]) {
-    const view = text.view(turnBy(first, extra));
-    const passages = toPassages(view);
-    const length = (passage: Passage): number => sumOf(passage.phrases, (p) => p.letters.length);
-    const trial = passages.toSorted((a, b) => length(b) - length(a)).slice(0, TRIAL_PASSAGES);
-    const score = confidenceOf(trial.flatMap((p) => (p.words = readPassage(p, view, read))));
-    if (!best || score > best.score + 5) best = { view, passages, score };
-    if (best.score >= CLEARLY_TEXT) break;
-  }
-  if (!best) return [];
+  const trial = text && chooseTurn(text, likelyTurn, read);
+  if (!trial) return [];
 
-  const { view, passages } = best;
-  const words: Word[] = [];
-  passages.forEach((passage, i) => {
-    const found = passage.words ?? readPassage(passage, view, read);
-    const last = words.at(-1);
-    if (confidenceOf(found) >= NOISE) {
-      words.push(...found.map(({ text, box, turn, after }) => ({ text, box, turn, after })));
-    } else if (last && passage.after !== ' ' && last.after !== '\n\n') {
-      last.after = passage.after;
-    }
-    progress((i + 1) / passages.length);
-  });
-  return words;
+  const { turn, toPage } = trial.view;
+  const transcripts = transcribe(trial, read, progress);
+  const wordsFrom = new Map(
+    transcripts.map(({ passage, strip, words }) => [
+      passage[0],
+      words.flatMap(splitRun).map((word, i, all): Word => {
+        const [box, next] = [toPage(strip.locate(word)), all.at(i + 1)];
+        return {
+          text: spelling(word, next),
+          box,
+          turn,
+          after: next && runsOn(word, next, strip.height) ? '' : ' ',
+        };
+      }),
+    ]),
+  );
+  // Ordered afresh, now that no smudge stands in the gap between two columns.
+  const rowOf = (row: Phrase[]): Word[] =>
+    endWith(
+      '\n',
+      row.flatMap((phrase) => wordsFrom.get(phrase) ?? []),
+    );
+  return inReadingOrder(transcripts.flatMap(({ passage }) => passage)).flatMap((paragraph) =>
+    endWith('\n\n', paragraph.flatMap(rowOf)),
+  );
 }

@@ -3,13 +3,13 @@ import type { LanguageCode } from '@flatleaf/contract/languages';
 import type { Bytes } from '../model/bytes';
 import { EngineError } from '../model/failure';
 import { importPart, type JobTools } from '../worker/job';
-import type { LineReader, Tesseract } from './tesseract';
+import type { LineReader, Model, ModelLoader } from './tesseract';
 
-// A worker keeps one Tesseract, which holds one language.
-let tesseract: Tesseract | undefined;
-let held: LanguageCode | undefined;
+let loadModel: ModelLoader | undefined;
+/** The last language read, and English once it has helped to set a page upright. */
+const models = new Map<LanguageCode, Model>();
 
-async function start(tools: JobTools): Promise<Tesseract> {
+async function start(tools: JobTools): Promise<ModelLoader> {
   const { startTesseract } = await importPart<typeof import('./tesseract')>('tesseract', tools);
   return startTesseract(await tools.loadPart('tesseract-wasm'));
 }
@@ -28,14 +28,18 @@ export async function openReader(
   loadPack: () => Promise<Bytes>,
   tools: JobTools,
 ): Promise<LineReader> {
-  tesseract ??= await start(tools);
-  if (held !== language) {
-    const trainedData = await unzip(await loadPack());
-    held = undefined;
-    if (!tesseract.learn(language, trainedData)) damaged();
-    held = language;
+  let model = models.get(language);
+  if (!model) {
+    for (const [held, { free }] of models) {
+      if (held === 'eng' || language === 'eng') continue;
+      free();
+      models.delete(held);
+    }
+    loadModel ??= await start(tools);
+    model = loadModel(language, await unzip(await loadPack())) ?? damaged();
+    models.set(language, model);
   }
-  return tesseract.read;
+  return model.read;
 }
 
 export function openEnglishReader(tools: JobTools): Promise<LineReader> {

@@ -8,19 +8,21 @@ const THICKEST_RULE = 0.35;
 /** The pixels of rules that run in steps of `along` through the mask; `across` steps off them. */
 function findRules({ data }: InkMask, along: number, across: number, letter: number): number[] {
   const found: number[] = [];
-  const thickest = THICKEST_RULE * letter;
+  const [shortest, thickest] = [SHORTEST_RULE * letter, THICKEST_RULE * letter];
   for (let start = data.indexOf(1); start >= 0; start = data.indexOf(1, start + 1)) {
     if (start >= along && data[start - along]) continue;
     let end = start;
     while (end < data.length && data[end]) end += along;
-    if ((end - start) / along < SHORTEST_RULE * letter) continue;
+    if ((end - start) / along < shortest) continue;
 
     for (let at = start; at < end; at += along) {
       let [before, after] = [1, 1];
-      while (before <= thickest && data[at - before * across]) before++;
-      while (after <= thickest && data[at + after * across]) after++;
-      // Where the ink is thicker, a letter crosses the rule.
-      if (before + after - 1 > thickest) continue;
+      while (before < shortest && data[at - before * across]) before++;
+      while (after < shortest && data[at + after * across]) after++;
+      // Where the ink is thicker, the rule is crossed: by a letter, which stays, or by a rule.
+      const thickness = before + after - 1;
+      if (thickness > thickest && thickness < shortest) continue;
+      if (thickness > thickest) before = after = 1;
       for (let i = -before; i <= after; i++) found.push(at + i * across);
     }
   }

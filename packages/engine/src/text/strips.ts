@@ -1,59 +1,86 @@
+import { clamp } from '../geometry/quad';
 import { createGrey, type GreyRaster } from '../image/raster';
-import { type Bounds, enclose, heightOf, widthOf } from './bounds';
+import { type Bounds, centreOf, enclose, heightOf, widthOf } from './bounds';
 import type { Blot } from './ink';
-import type { Phrase } from './phrases';
+import { leftToRight, type Phrase } from './phrases';
 import { medianOf } from './statistics';
+import type { Reading } from './tesseract';
 
-/** One line cut out of a level page, straightened, on a white margin. */
-export interface Strip {
-  picture: GreyRaster;
-  /** Where the text between two of the picture's columns lies on the level page. */
-  locate: (left: number, right: number) => Bounds;
+/** One line cut out of a level page and straightened. */
+export interface Strip extends GreyRaster {
+  /** What its width must be multiplied by for its letters to have ordinary proportions. */
+  stretch: number;
+  /** Where a word of the strip lies on the level page. */
+  locate: (word: Reading) => Bounds;
 }
 
-// In heights of the line.
-const MARGIN_ABOVE = 0.15;
-const MARGIN_BESIDE = 0.4;
+const FEWEST_LETTERS_TO_BEND = 10;
+const LETTERS_PER_BEND = 16;
+/** Width over height. Receipts' type is far narrower, and loses its spaces unless widened. */
+const ORDINARY_LETTER = 0.65;
 
-const FEWEST_LETTERS_FOR_SLOPE = 10;
+/** Follows the slope and curl that are left in a line. Medians ignore letters that hang below it. */
+function baselineOf(letters: Blot[]): (x: number) => number {
+  const footOf = (group: Blot[]): number => medianOf(group, ({ bottom }) => bottom, widthOf);
+  if (letters.length < FEWEST_LETTERS_TO_BEND) {
+    const foot = footOf(letters);
+    return () => foot;
+  }
+  const count = Math.max(2, Math.round(letters.length / LETTERS_PER_BEND));
+  const knots = Array.from({ length: count }, (_, i) => {
+    const group = letters.slice((i * letters.length) / count, ((i + 1) * letters.length) / count);
+    return { x: medianOf(group, centreOf), y: footOf(group) };
+  });
+  return (x) => {
+    const i = clamp(
+      knots.findLastIndex((knot) => knot.x <= x),
+      0,
+      count - 2,
+    );
+    const [from, to] = [knots[i], knots[i + 1]];
+    const slope = clamp((to.y - from.y) / Math.max(1, to.x - from.x), -0.2, 0.2);
+    return Math.round(from.y + slope * (x - from.x));
+  };
+}
 
-/** The slope left in a line by perspective or curl. The median ignores letters that hang below. */
-function slopeOf(letters: Blot[]): number {
-  if (letters.length < FEWEST_LETTERS_FOR_SLOPE) return 0;
-  const half = letters.length >> 1;
-  const pairs = letters.slice(half).map((letter, i) => [letters[i], letter]);
-  return medianOf(pairs, ([a, b]) => (b.bottom - a.bottom) / Math.max(1, b.left - a.left));
+/** Heights count from the baseline. What reaches further than any letter can is cut off. */
+function extentOf(phrases: Phrase[], baseline: (x: number) => number): Bounds {
+  const size = Math.max(...phrases.map(({ size }) => size));
+  const shapes = phrases.flatMap(({ letters, marks }) => [...letters, ...marks]);
+  const { left, top, right, bottom } = enclose(
+    shapes.map((shape) => {
+      const foot = baseline(centreOf(shape));
+      return { ...shape, top: shape.top - foot, bottom: shape.bottom - foot };
+    }),
+  );
+  return {
+    left: left - 1,
+    right: right + 1,
+    top: Math.round(clamp(top, -1.6 * size, 0)) - 1,
+    bottom: Math.round(clamp(bottom, 0, 0.45 * size)) + 1,
+  };
 }
 
 export function cutStrip(page: GreyRaster, phrases: Phrase[]): Strip {
-  const letters = phrases.flatMap((phrase) => phrase.letters);
-  const slope = slopeOf(letters);
-  const dropAt = (x: number): number => Math.round(slope * (x - letters[0].left));
-  const line = enclose(
-    [...letters, ...phrases.flatMap(({ marks }) => marks)].map(({ left, top, right, bottom }) => {
-      const drop = dropAt((left + right) / 2);
-      return { left: left - 1, right: right + 1, top: top - drop - 1, bottom: bottom - drop + 1 };
-    }),
-  );
-  const above = Math.round(MARGIN_ABOVE * heightOf(line));
-  const beside = Math.round(MARGIN_BESIDE * heightOf(line));
-  const width = widthOf(line) + 2 * beside;
-  const picture = createGrey({ width, height: heightOf(line) + 2 * above });
-  picture.data.fill(255);
-  for (let x = Math.max(0, line.left); x < Math.min(page.width, line.right); x++) {
-    const top = line.top + dropAt(x);
-    const bottom = Math.min(page.height, top + heightOf(line));
-    for (let y = Math.max(0, top); y < bottom; y++) {
-      picture.data[(y - top + above) * width + x - line.left + beside] =
-        page.data[y * page.width + x];
-    }
+  const letters = phrases.flatMap((phrase) => phrase.letters).sort(leftToRight);
+  const baseline = baselineOf(letters);
+  const line = extentOf(phrases, baseline);
+  const { width, height, data } = createGrey({ width: widthOf(line), height: heightOf(line) });
+  for (let x = 0; x < width; x++) {
+    const start = (baseline(line.left + x) + line.top) * page.width + line.left + x;
+    for (let y = 0; y < height; y++) data[y * width + x] = page.data[start + y * page.width] ?? 255;
   }
+
+  const shape = medianOf(letters, (letter) => widthOf(letter) / heightOf(letter), widthOf);
   return {
-    picture,
-    locate(from, to) {
-      const [left, right] = [from, to].map((x) => x - beside + line.left);
-      const drop = dropAt((left + right) / 2);
-      return { left, right, top: line.top + drop, bottom: line.bottom + drop };
+    width,
+    height,
+    data,
+    stretch: clamp(ORDINARY_LETTER / shape, 0.8, letters.length > 2 ? 2 : 1.2),
+    locate(word) {
+      const [left, right] = [line.left + word.left, line.left + word.right];
+      const foot = baseline((left + right) / 2);
+      return { left, right, top: foot + line.top, bottom: foot + line.bottom };
     },
   };
 }

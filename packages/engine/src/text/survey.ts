@@ -1,7 +1,7 @@
-import { type GreyRaster, longEdgeOf } from '../image/raster';
+import { longEdgeOf } from '../image/raster';
 import type { Point } from '../model/plane';
-import { heightOf, widthOf } from './bounds';
-import { type Blot, findBlots, findInk, type InkMask } from './ink';
+import { areaOf, heightOf, widthOf } from './bounds';
+import type { Blot, InkMask } from './ink';
 import { bestOf, medianOf, sumOf } from './statistics';
 
 /** How the text lies on a page. It cannot tell up from down. */
@@ -16,19 +16,24 @@ export interface Survey {
 }
 
 const SMALLEST_LETTER = 5;
-const SAMPLES = 12_000;
+/** The dots of a printed picture fill more of their box than this, and letters seldom do. */
+const SOLID = 0.72;
+const SAMPLES = 8000;
 
 const sizeOf = (blot: Blot): number => Math.max(widthOf(blot), heightOf(blot));
 const thicknessOf = (blot: Blot): number => Math.min(widthOf(blot), heightOf(blot));
 
-function sampleInk({ width, data }: InkMask, letters: Blot[]): Point[] {
+/** Counted from the middle of the page. */
+function sampleInk({ width, height, data }: InkMask, letters: Blot[]): Point[] {
   const step = Math.ceil(sumOf(letters, ({ area }) => area) / SAMPLES);
   const points: Point[] = [];
   let seen = 0;
   for (const { left, top, right, bottom } of letters) {
     for (let y = top; y < bottom; y++) {
       for (let x = left; x < right; x++) {
-        if (data[y * width + x] && seen++ % step === 0) points.push({ x, y });
+        if (data[y * width + x] && seen++ % step === 0) {
+          points.push({ x: x - (width >> 1), y: y - (height >> 1) });
+        }
       }
     }
   }
@@ -65,13 +70,13 @@ function around(centre: number, step: number, count: number): number[] {
   return Array.from({ length: 2 * count }, (_, i) => centre + (i - count) * step);
 }
 
-/** Null when nothing on the evenly lit page could be a letter. */
-export function surveyPage(page: GreyRaster): Survey | null {
-  const ink = findInk(page);
-  const candidates = findBlots(ink).filter(
+/** Null when no blot could be a letter. */
+export function surveyInk(ink: InkMask, blots: Blot[]): Survey | null {
+  const candidates = blots.filter(
     (blot) =>
       sizeOf(blot) >= SMALLEST_LETTER &&
-      sizeOf(blot) < Math.min(longEdgeOf(page) / 3, 12 * thicknessOf(blot)),
+      blot.area < SOLID * areaOf(blot) &&
+      sizeOf(blot) < Math.min(longEdgeOf(ink) / 3, 12 * thicknessOf(blot)),
   );
   // Weighing by size keeps a crowd of specks from passing for the text.
   const size = medianOf(candidates, sizeOf, thicknessOf);
@@ -80,9 +85,13 @@ export function surveyPage(page: GreyRaster): Survey | null {
 
   const typical = letters.filter((blot) => sizeOf(blot) < 4 * size);
   const points = sampleInk(ink, typical);
-  const radius = Math.hypot(page.width, page.height);
+  const radius = Math.hypot(ink.width, ink.height) / 2 + 1;
   const rough = bestOf(around(45, 3, 30), stripiness(points, radius, size, 10)) ?? 0;
-  const angle = bestOf(around(rough, 0.2, 15), stripiness(points, radius, size, 40)) ?? 0;
+  const score = stripiness(points, radius, size, 40);
+  const fine = bestOf(around(rough, 0.2, 15), score) ?? 0;
+  // The shapes in a word or two can suggest a slope that is not there.
+  const axis = 90 * Math.round(fine / 90);
+  const angle = score(fine) > (1 + 2 / typical.length) * score(axis) ? fine : axis;
   const sideways = angle > 45;
   return {
     letters,

@@ -2,10 +2,10 @@
 declare module 'tesseract.js-core/tesseract-core-simd-lstm.js' {
   interface TessBaseAPI {
     Init(folder: string, language: string, engineMode: number): number;
-    End(): void;
     SetVariable(name: string, value: string): boolean;
     SetImageFile(exifOrientation: number, angle: number): number;
-    GetTSVText(page: number): string;
+    Recognize(monitor: null): number;
+    GetJSONText(): string;
   }
 
   export default function createCore(options: {
@@ -13,6 +13,7 @@ declare module 'tesseract.js-core/tesseract-core-simd-lstm.js' {
     printErr: (line: string) => void;
   }): Promise<{
     TessBaseAPI: new () => TessBaseAPI;
+    destroy: (api: TessBaseAPI) => void;
     FS: { writeFile(path: string, bytes: Uint8Array): void; unlink(path: string): void };
   }>;
 }
