@@ -70,6 +70,9 @@ test('with 200 pages, at most three full images are mounted and the grid uses th
 
   await button(page, 'Reorder').click();
   await expect(cell(page, 1).locator('img')).toHaveJSProperty('naturalHeight', 400);
+  await cell(page, 200).scrollIntoViewIfNeeded();
+  await expect(cell(page, 200).locator('img')).toHaveJSProperty('naturalHeight', 400);
+  await expect(cell(page, 1).locator('img')).toHaveCount(0);
   expect(await fullImages()).toBeLessThanOrEqual(3);
   await button(page, 'Back').click();
   await expect(picture(page, 152)).toBeInViewport();

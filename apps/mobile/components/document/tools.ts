@@ -69,7 +69,7 @@ export const documentTools: DocumentTool[] = [
 
 export const pageSources: Option<'camera' | 'pdf'>[] = [
   { value: 'camera', label: strings.document.fromCamera, icon: 'camera-outline' },
-  { value: 'pdf', label: strings.intake.importPdf, icon: 'file-import-outline' },
+  { value: 'pdf', label: strings.intake.importPdf, icon: 'file-pdf-box' },
 ];
 
 /** What Delete offers, each as the pages that go. With its last page, a document goes to the trash. */

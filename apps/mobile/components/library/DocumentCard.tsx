@@ -39,7 +39,7 @@ export const DocumentCard = memo(function DocumentCard({
   onPress,
   onMenu,
 }: Props): ReactNode {
-  const { desk, page, secondary, tones } = usePalette();
+  const { desk, card, hairline, secondary, tones } = usePalette();
   const { id, title, pageCount, updatedAt, locked, pendingPages } = summary;
   const details = strings.library.details(pageCount, updatedAt);
   const selecting = selected !== undefined;
@@ -90,7 +90,7 @@ export const DocumentCard = memo(function DocumentCard({
           onPress={() => onMenu(summary)}
           style={[layout.centre, styles.menu]}
         >
-          <View style={[styles.dots, { backgroundColor: page }]}>
+          <View style={[styles.dots, { backgroundColor: card, borderColor: hairline }]}>
             <Icon name="dots-horizontal" size={18} colour={secondary} />
           </View>
         </Touchable>
@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
   badge: { position: 'absolute', bottom: 2 * PADDING },
   caption: { flex: 1, justifyContent: 'center', gap: 2, paddingHorizontal: PADDING },
   menu: { position: 'absolute', top: -2, right: -2 },
-  dots: { padding: 4, borderRadius: 13 },
+  dots: { padding: 3, borderWidth: 1, borderRadius: 13 },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LibraryView } from '../../hooks/useLibraryView';
 import { useSelection } from '../../hooks/useSelection';
 import type { DocumentSummary } from '../../lib/features/documents/summary';
@@ -22,6 +22,7 @@ type Props = { view: LibraryView; onSearch: () => void };
 
 export function LibraryBrowser({ view, onSearch }: Props): ReactNode {
   const { shown, folders, folder, order } = view;
+  const screenSize = useWindowDimensions();
   const selection = useSelection(shown);
   const [selecting, setSelecting] = useState(false);
   const [menuFor, setMenuFor] = useState<DocumentSummary | null>(null);
@@ -49,7 +50,7 @@ export function LibraryBrowser({ view, onSearch }: Props): ReactNode {
           <>
             {folders.length > 0 && <FolderChips view={view} />}
             <GridControls view={view} onSelect={selecting ? undefined : () => setSelecting(true)} />
-            <Measured>
+            <Measured guess={screenSize}>
               {(size) => (
                 <DocumentGrid
                   key={`${order}/${folder}`}

@@ -15,16 +15,16 @@ export function LibraryHeader({ count, folder, onSearch }: Props): ReactNode {
       logo={<Logo size={26} />}
       count={count}
       actions={
-        <>
-          <IconButton
-            icon="file-import-outline"
-            label={strings.intake.importPdf}
-            onPress={() => importPdf()}
-          />
-          {count > 0 && (
+        count > 0 && (
+          <>
+            <IconButton
+              icon="file-pdf-box"
+              label={strings.intake.importPdf}
+              onPress={() => importPdf()}
+            />
             <IconButton icon="magnify" label={strings.common.search} onPress={onSearch} />
-          )}
-        </>
+          </>
+        )
       }
     />
   );

@@ -15,19 +15,27 @@ type Props = {
   page: Page;
   number: number;
   width: number;
+  /** A cell far from the screen holds no picture. */
+  near: boolean;
   selected: boolean;
   onPress: (id: string) => void;
 };
+
+export function cellHeight(width: number): number {
+  return Math.round(width * 1.45);
+}
 
 export const PageCell = memo(function PageCell({
   page,
   number,
   width,
+  near,
   selected,
   onPress,
 }: Props): ReactNode {
   const palette = usePalette();
-  const bounds = { width: width - 20, height: Math.round((width - 20) * 1.35) };
+  const height = cellHeight(width);
+  const bounds = { width: width - 20, height: height - 38 };
   const paint = selected
     ? { backgroundColor: palette.selected, borderColor: palette.tones.brand.accent }
     : { backgroundColor: palette.quiet, borderColor: palette.quiet };
@@ -37,12 +45,17 @@ export const PageCell = memo(function PageCell({
       aria-checked={selected}
       aria-label={strings.document.page(number)}
       onPress={() => onPress(page.id)}
-      style={[styles.cell, paint]}
+      style={[styles.cell, paint, { height }]}
     >
       <View style={[layout.centre, bounds]}>
-        <PagePicture page={page} bounds={bounds} />
+        {near && <PagePicture page={page} bounds={bounds} />}
       </View>
-      <Text variant="detail" weight={600} tone={selected ? 'brand' : 'neutral'}>
+      <Text
+        maxFontSizeMultiplier={1.3}
+        variant="detail"
+        weight={600}
+        tone={selected ? 'brand' : 'neutral'}
+      >
         {number}
       </Text>
       <PageStatus status={page.status} />

@@ -1,3 +1,4 @@
+import type { Size } from '@flatleaf/engine/model/plane';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -11,13 +12,16 @@ import type { Page } from '../../lib/features/documents/types';
 import { strings } from '../../lib/i18n';
 import { sizes } from '../../lib/theme/tokens';
 import { Text } from '../ui/Text';
-import { PageCell } from './PageCell';
+import { cellHeight, PageCell } from './PageCell';
 
-type Props = { width: number; selection: Selection<Page> };
+type Props = { size: Size; selection: Selection<Page> };
 
 const GAP = 10;
 
-export function PageGrid({ width, selection: { ids, toggle } }: Props): ReactNode {
+export function PageGrid({
+  size: { width, height },
+  selection: { ids, toggle },
+}: Props): ReactNode {
   const { library } = useServices();
   const { id, pages } = useOpenDocument();
   const { showError } = usePrompts();
@@ -32,21 +36,31 @@ export function PageGrid({ width, selection: { ids, toggle } }: Props): ReactNod
   const room = width - 2 * sizes.gutter + GAP;
   const columns = Math.max(3, Math.floor(room / 140));
   const cell = room / columns - GAP;
+  const perScreen = (columns * height) / (cellHeight(cell) + GAP);
+  const [screensDown, setScreensDown] = useState(0);
   const renderItem = useCallback<SortableGridRenderItem<Page>>(
     ({ item, index }) => (
       <PageCell
         page={item}
         number={index + 1}
         width={cell}
+        near={Math.abs(index / perScreen - screensDown - 0.5) < 1.75}
         selected={ids.has(item.id)}
         onPress={onPress}
       />
     ),
-    [cell, ids, onPress],
+    [cell, perScreen, screensDown, ids, onPress],
   );
 
   return (
-    <Animated.ScrollView ref={scroller} contentContainerStyle={styles.content}>
+    <Animated.ScrollView
+      ref={scroller}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) =>
+        setScreensDown(Math.round(nativeEvent.contentOffset.y / height))
+      }
+      contentContainerStyle={styles.content}
+    >
       <Text variant="detail" tone="secondary" centred>
         {strings.document.reorder.hint}
       </Text>

@@ -3,11 +3,15 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from './layout';
 
-type Props = { children: (size: Size) => ReactNode };
+type Props = {
+  /** Lets the content be drawn before the space has been measured. */
+  guess?: Size;
+  children: (size: Size) => ReactNode;
+};
 
 /** Fills the space that is left, and tells its content how large that is. */
-export function Measured({ children }: Props): ReactNode {
-  const [size, setSize] = useState<Size | null>(null);
+export function Measured({ guess, children }: Props): ReactNode {
+  const [size, setSize] = useState(guess);
   return (
     <View
       style={layout.fill}

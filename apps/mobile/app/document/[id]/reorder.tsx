@@ -20,7 +20,7 @@ export default function ReorderRoute(): ReactNode {
       action={<SelectAllButton selection={selection} />}
       fullBleed
     >
-      <Measured>{({ width }) => <PageGrid width={width} selection={selection} />}</Measured>
+      <Measured>{(size) => <PageGrid size={size} selection={selection} />}</Measured>
       <PageActionBar selection={selection} />
     </ToolScreen>
   );
