@@ -31,8 +31,18 @@ function readOtherStores(page: Page): Promise<[string, Uint8Array | string][]> {
     for (const name of await caches.keys()) {
       for (const response of await (await caches.open(name)).matchAll()) await keep(name, response);
     }
-    const databases = (await indexedDB.databases()).map(({ name }) => name);
-    if (databases.join() !== 'flatleaf') throw new Error(`Unread databases: ${databases.join()}`);
+    const resultOf = <Result>(request: IDBRequest<Result>): Promise<Result> =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    for (const { name } of await indexedDB.databases()) {
+      if (name === 'flatleaf') continue;
+      if (name !== 'flatleaf-keys') throw new Error(`Unread database: ${name}`);
+      const database = await resultOf(indexedDB.open(name));
+      const keys = await resultOf(database.transaction('keys').objectStore('keys').getAll());
+      database.close();
+      if (keys.some((key) => !(key instanceof CryptoKey) || key.extractable)) {
+        throw new Error('A stored key can be read.');
+      }
+    }
     return found;
   });
 }

@@ -1,3 +1,4 @@
+import { faxJobs } from '../fax/jobs';
 import { encodeSurface, toSurface, withBitmap } from '../image/codec';
 import { longEdgeOf, toColour, unpackBits, withLongEdge } from '../image/raster';
 import type { Bytes, EncodedImage } from '../model/bytes';
@@ -79,4 +80,5 @@ export const pageJobs = {
   previewPage,
   shrinkImage,
   exportJpeg,
+  ...faxJobs,
 } satisfies Record<string, Job>;
