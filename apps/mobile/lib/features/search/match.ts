@@ -1,0 +1,74 @@
+import type { Word } from '@flatleaf/engine/model/words';
+
+import { fold } from '../library/fold';
+
+/** Marks that print, recognition and keyboards each write their own way. A search ignores them. */
+const HYPHENS_AND_QUOTES = /[-\u00ad\u2010-\u2015'"`\u02bc\u2018-\u201f«»]/g;
+
+/** A word that ends so runs on into the next line: a hyphen, or a script that has no spaces. */
+const RUNS_ON = /.[-\u00ad\u2010]$|[\u3000-\u9fff]$/;
+
+/** Keeps the words apart while a page is folded in one call, which on Hermes is far quicker. */
+const BETWEEN_WORDS = '\u001f';
+
+/** Text as it is searched. */
+export function searchable(text: string): string {
+  return fold(text).replace(HYPHENS_AND_QUOTES, '');
+}
+
+export function termsOf(query: string): string[] {
+  return searchable(query).split(/\s+/).filter(Boolean);
+}
+
+function gapAfter({ text, after }: Word): string {
+  return after === '' || (after !== ' ' && RUNS_ON.test(text)) ? '' : ' ';
+}
+
+/** Each word as it is searched, with the gap after it. Joined, they are the page's searchable text. */
+export function piecesOf(words: Word[]): string[] {
+  const marked = words.map((word) => word.text.replaceAll(BETWEEN_WORDS, '') + gapAfter(word));
+  return searchable(marked.join(BETWEEN_WORDS)).split(BETWEEN_WORDS);
+}
+
+/** The words that hold the terms as a phrase or, on a page without the phrase, any of the terms. */
+export function matchingWords(words: Word[], terms: string[]): Word[] {
+  const pieces = piecesOf(words);
+  const text = pieces.join('');
+  const phrase = terms.join(' ');
+  const matched = new Uint8Array(text.length);
+  for (const wanted of terms.length > 1 && text.includes(phrase) ? [phrase] : terms) {
+    for (let at = text.indexOf(wanted); at >= 0; at = text.indexOf(wanted, at + wanted.length)) {
+      matched.fill(1, at, at + wanted.length);
+    }
+  }
+  let start = 0;
+  return words.filter((_, i) => matched.subarray(start, (start += pieces[i].length)).includes(1));
+}
+
+export interface SnippetPart {
+  text: string;
+  found: boolean;
+}
+
+const WORDS_BEFORE = 3;
+const SNIPPET_WORDS = 40;
+
+/** The text around a page's first match, as it is printed. Its end is for the screen to cut. */
+export function snippetOf(words: Word[], terms: string[]): SnippetPart[] {
+  const matches = matchingWords(words, terms);
+  if (matches.length === 0) return [];
+  const first = Math.max(0, words.indexOf(matches[0]) - WORDS_BEFORE);
+  const parts: SnippetPart[] = [];
+  const add = (text: string, found: boolean): void => {
+    const last = parts.at(-1);
+    if (last?.found === found) last.text += text;
+    else if (text) parts.push({ text, found });
+  };
+  if (first > 0) add('…', false);
+  words.slice(first, first + SNIPPET_WORDS).forEach((word, i, shown) => {
+    const found = matches.includes(word);
+    add(word.text, found);
+    add(gapAfter(word), found && matches.includes(shown[i + 1]));
+  });
+  return parts;
+}

@@ -1,0 +1,86 @@
+import { logFault } from '../../platform/log';
+import type { Library } from '../documents/library';
+import type { DocumentSummary } from '../documents/summary';
+import { hasSearchableText, indexedPages, type IndexedPage } from './indexFile';
+import { searchable } from './match';
+
+const LOADED_AT_ONCE = 50;
+
+export interface Hit {
+  summary: DocumentSummary;
+  pages: IndexedPage[];
+}
+
+interface Entry {
+  revision: number;
+  pages: IndexedPage[];
+  /** A term that no page has. Typing on cannot make it match, so its pages need no second look. */
+  lacks?: string;
+}
+
+function holds(entry: Entry, term: string): boolean {
+  if (entry.lacks !== undefined && term.includes(entry.lacks)) return false;
+  const found = entry.pages.some(({ text }) => text.includes(term));
+  if (!found) entry.lacks = term;
+  return found;
+}
+
+/** The Library's text in memory, for as long as a search is open. */
+export class SearchIndex {
+  private readonly entries = new Map<string, Entry>();
+  private readonly titles = new WeakMap<DocumentSummary, string>();
+
+  constructor(private readonly library: Library) {}
+
+  /** Forgets what is locked or gone, and loads what has changed, in the order given. */
+  async follow(
+    documents: DocumentSummary[],
+    signal: AbortSignal,
+    onProgress: (documentsLeft: number) => void,
+  ): Promise<void> {
+    const wanted = documents.filter(hasSearchableText);
+    const ids = new Set(wanted.map(({ id }) => id));
+    for (const id of this.entries.keys()) if (!ids.has(id)) this.entries.delete(id);
+
+    const behind = wanted.filter(({ id, revision }) => this.entries.get(id)?.revision !== revision);
+    do {
+      await Promise.all(
+        behind.splice(0, LOADED_AT_ONCE).map(async (summary) => {
+          const pages = await indexedPages(this.library, summary).catch(logFault);
+          if (signal.aborted) return;
+          this.entries.set(summary.id, { revision: summary.revision, pages: pages ?? [] });
+        }),
+      );
+      if (signal.aborted) return;
+      onProgress(behind.length);
+    } while (behind.length > 0);
+  }
+
+  /** The documents that have every term in their title or text. Those found by title come first. */
+  find(documents: DocumentSummary[], terms: string[]): Hit[] {
+    const [byTitle, byText]: Hit[][] = [[], []];
+    for (const summary of documents) {
+      const title = this.titleOf(summary);
+      const entry = summary.locked ? undefined : this.entries.get(summary.id);
+      const rest = terms.filter((term) => !title.includes(term));
+      if (rest.every((term) => entry && holds(entry, term))) {
+        (rest.length === 0 ? byTitle : byText).push({ summary, pages: entry?.pages ?? [] });
+      }
+    }
+    return byTitle.concat(byText);
+  }
+
+  private titleOf(summary: DocumentSummary): string {
+    let title = this.titles.get(summary);
+    if (title === undefined) this.titles.set(summary, (title = searchable(summary.title)));
+    return title;
+  }
+}
+
+/** The first page with the terms as a phrase, or else the first with the most of them. */
+export function bestPageId(pages: IndexedPage[], terms: string[]): string | null {
+  const wanted = terms.length > 1 ? [terms.join(' '), ...terms] : terms;
+  const scores = pages.map(({ text }) => wanted.filter((each) => text.includes(each)).length);
+  const best = Math.max(0, ...scores);
+  return best > 0 ? pages[scores.indexOf(best)].id : null;
+}
