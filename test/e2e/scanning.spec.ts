@@ -203,8 +203,7 @@ test('a 46-page batch that is killed part-way finishes whole', async ({ page, co
 
 test('both sides of an ID card come out on one sheet at true size', async ({ page }) => {
   const corners = boxCorners({ x: 0.1, y: 0.3, w: 0.8, h: (0.8 * 0.75 * 54) / 85.6 });
-  const side = (number: number) =>
-    photo({ corners, desk: 'slate', page: { number, cornerMarks: true } });
+  const side = (number: number) => photo({ corners, desk: 'slate', page: { number } });
   await givePremium(page);
   await page.goto('/scan');
   await radio(page, 'ID card').click();
@@ -243,8 +242,8 @@ test('both sides of an ID card come out on one sheet at true size', async ({ pag
       h: 0.5 / pixels.height,
     }));
     const span = (line: boolean[]) => (line.lastIndexOf(true) - line.indexOf(true)) / 10;
-    // The corner marks reach across 94% of a side and down 94.8% of it.
-    expect(Math.abs(span(across) / 0.94 - 85.6)).toBeLessThan(1);
-    expect(Math.abs(span(down) / 0.948 - 54)).toBeLessThan(1);
+    // Each side is drawn with a thin rim to cut along.
+    expect(Math.abs(span(across) - 85.6)).toBeLessThan(1);
+    expect(Math.abs(span(down) - 54)).toBeLessThan(1);
   }
 });

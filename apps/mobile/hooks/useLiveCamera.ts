@@ -27,8 +27,7 @@ interface Wishes {
   on: boolean;
   watching: boolean;
   auto: boolean;
-  /** Returns whether to go on watching. */
-  onShot: (photo: Promise<Bytes>) => boolean;
+  onShot: (photo: Promise<Bytes>) => void;
 }
 
 export interface LiveCamera extends Omit<ViewfinderProps, 'torch'> {

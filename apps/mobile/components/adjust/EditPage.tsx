@@ -5,12 +5,7 @@ import type { ReactNode } from 'react';
 import { useOpenDocument } from '../../context/OpenDocumentContext';
 import { usePrompts } from '../../context/PromptsContext';
 import { useServices } from '../../context/ServicesContext';
-import {
-  adjustPage,
-  movesCardSide,
-  sidesOf,
-  type Verdict,
-} from '../../lib/features/capture/adjust';
+import { adjustPage, sidesOf, type Verdict } from '../../lib/features/capture/adjust';
 import { PageMissingError } from '../../lib/features/documents/errors';
 import { filterChoiceOf, findPage } from '../../lib/features/documents/page';
 import { strings } from '../../lib/i18n';
@@ -54,14 +49,12 @@ export function EditPage({ pageId: wanted }: Props): ReactNode {
     );
   }
 
-  const marked = page.marks.length > 0;
   const save = async (verdict: Verdict): Promise<void> => {
-    if (marked && movesCardSide(page, verdict) && !(await confirm(words.recropMarkedCard))) return;
     await adjustPage(engine, library.open(id), pageId, verdict);
     goBack();
   };
   const retake = async (): Promise<void> => {
-    if (marked && !(await confirm(words.retakeMarked))) return;
+    if (page.marks.length > 0 && !(await confirm(words.retakeMarked))) return;
     router.replace({ pathname: '/document/[id]/add', params: { id, retake: pageId } });
   };
 

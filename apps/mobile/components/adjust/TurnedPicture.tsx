@@ -23,6 +23,7 @@ export function TurnedPicture({ uri, rotation, size, label = '' }: Props): React
           source={{ uri }}
           accessibilityLabel={label}
           cachePolicy="none"
+          loading="eager"
           contentFit="fill"
           style={turned}
         />

@@ -1,4 +1,3 @@
-import { fitInside } from '@flatleaf/engine/geometry/quad';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,13 +5,12 @@ import { useStore } from 'zustand';
 
 import { usePreferences } from '../../context/PreferencesContext';
 import { usePrompts, usePromptState } from '../../context/PromptsContext';
-import { useServices } from '../../context/ServicesContext';
 import { useLiveCamera, useLowStorage } from '../../hooks/useLiveCamera';
 import type { ScanSession } from '../../lib/features/capture/session';
 import type { Watcher } from '../../lib/features/capture/watcher';
 import { strings } from '../../lib/i18n';
 import { thump } from '../../lib/platform/haptics';
-import { fixedColours, palettes, radii } from '../../lib/theme/tokens';
+import { fixedColours } from '../../lib/theme/tokens';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -22,15 +20,14 @@ import { ProgressCard } from '../ui/ProgressCard';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { Blink } from './Blink';
-import { CameraBlocked } from './CameraBlocked';
 import { CameraToggles } from './CameraToggles';
 import { CaptionedButton } from './CaptionedButton';
 import { GuidanceLine } from './GuidanceLine';
 import { LiveOutline } from './LiveOutline';
+import { LivePicture } from './LivePicture';
 import { ModeSwitch } from './ModeSwitch';
 import { PageStack } from './PageStack';
 import { ShutterButton } from './ShutterButton';
-import { Stage } from './Stage';
 import { useCountdown } from './useCountdown';
 
 type Props = {
@@ -46,7 +43,6 @@ type Props = {
 };
 
 const words = strings.capture;
-const USUAL_SHAPE = { width: 3, height: 4 };
 
 function StayAwake(): null {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -63,7 +59,6 @@ export function CameraScreen({
   onDone,
   onClose,
 }: Props): ReactNode {
-  const { Viewfinder } = useServices().camera;
   const { showError } = usePrompts();
   const { mode, filter, review, front, importing } = useStore(session.state);
   const { documentId, pageIds } = useStore(session.tray.state);
@@ -76,7 +71,7 @@ export function CameraScreen({
   const occupied = review !== null || busy !== null;
   const watching = !occupied && !asking;
   const countdown = useCountdown(watcher, auto && watching);
-  const { running, source, trouble, retry, onReady, onError } = useLiveCamera({
+  const camera = useLiveCamera({
     watcher,
     on: cameraOn,
     watching,
@@ -85,9 +80,10 @@ export function CameraScreen({
       thump();
       setShots(shots + 1);
       session.shoot(photo).catch(showError);
-      return mode === 'batch';
     },
   });
+  const { running, source } = camera;
+  const counter = pageCount > 0 ? strings.common.pages(pageCount) : words.camera;
   const wording = {
     ...words.guidance,
     ...(mode === 'card' && (front ? words.backGuidance : words.frontGuidance)),
@@ -111,11 +107,7 @@ export function CameraScreen({
           numberOfLines={1}
           style={layout.fill}
         >
-          {session.destination.retake
-            ? words.retake
-            : pageCount > 0
-              ? strings.common.pages(pageCount)
-              : words.camera}
+          {session.destination.retake ? words.retake : counter}
         </Text>
         <CameraToggles
           auto={auto}
@@ -134,45 +126,31 @@ export function CameraScreen({
       )}
 
       <View style={layout.fill}>
-        {trouble ? (
-          <CameraBlocked trouble={trouble} onRetry={retry} />
-        ) : (
-          <Stage>
-            {(bounds) => {
-              const size = fitInside(source?.shape ?? USUAL_SHAPE, bounds);
-              return (
-                <View style={[styles.viewfinder, size, size.width < bounds.width && styles.inset]}>
-                  {running && (
-                    <Viewfinder
-                      torch={torch && (!review || review === 'opening')}
-                      onReady={onReady}
-                      onError={onError}
-                    />
-                  )}
-                  {source && watching && (
-                    <>
-                      <LiveOutline watcher={watcher} countdown={countdown} size={size} />
-                      <GuidanceLine watcher={watcher} wording={wording} />
-                    </>
-                  )}
-                  {review === 'opening' && (
-                    <View style={[StyleSheet.absoluteFill, styles.dimmed]}>
-                      <LoadingState />
-                    </View>
-                  )}
-                  <Blink shots={shots} />
-                  {documentId && pageIds.length > 0 && (
-                    <PageStack
-                      documentId={documentId}
-                      pageIds={pageIds}
-                      onUndo={() => void session.tray.undo().then(() => watcher.rearm(), showError)}
-                    />
-                  )}
+        <LivePicture camera={camera} torch={torch && (!review || review === 'opening')}>
+          {(size) => (
+            <>
+              {source && watching && (
+                <>
+                  <LiveOutline watcher={watcher} countdown={countdown} size={size} />
+                  <GuidanceLine watcher={watcher} wording={wording} />
+                </>
+              )}
+              {review === 'opening' && (
+                <View style={[StyleSheet.absoluteFill, styles.dimmed]}>
+                  <LoadingState />
                 </View>
-              );
-            }}
-          </Stage>
-        )}
+              )}
+              <Blink shots={shots} />
+              {documentId && pageIds.length > 0 && (
+                <PageStack
+                  documentId={documentId}
+                  pageIds={pageIds}
+                  onUndo={() => void session.tray.undo().then(() => watcher.rearm(), showError)}
+                />
+              )}
+            </>
+          )}
+        </LivePicture>
         {mode === 'batch' && importing && (
           <View style={[StyleSheet.absoluteFill, layout.centre]}>
             <View style={layout.column}>
@@ -219,9 +197,7 @@ export function CameraScreen({
 const styles = StyleSheet.create({
   top: { minHeight: 57, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 5 },
   notice: { paddingTop: 0, paddingBottom: 8 },
-  viewfinder: { overflow: 'hidden', backgroundColor: palettes.dark.card },
   dimmed: { backgroundColor: fixedColours.scrim },
-  inset: { borderRadius: radii.card },
   bottom: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingTop: 6, paddingBottom: 12 },
   left: { flex: 1, alignItems: 'flex-start' },
   right: { flex: 1, alignItems: 'flex-end' },

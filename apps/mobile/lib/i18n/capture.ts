@@ -109,11 +109,6 @@ export const capture = {
     message: 'Its signatures, highlights and other marks are cleared when you keep the new photo.',
     action: 'Retake',
   },
-  recropMarkedCard: {
-    title: 'Clear the marks on this card?',
-    message: 'Its signatures, highlights and other marks would no longer line up with the card.',
-    action: 'Clear and save',
-  },
   dropChanges: {
     title: 'Discard your changes?',
     message: 'The page stays as it was.',

@@ -1,8 +1,8 @@
 import type { Engine } from '@flatleaf/engine/client/types';
-import { FULL_FRAME, sameQuad } from '@flatleaf/engine/geometry/quad';
+import { FULL_FRAME } from '@flatleaf/engine/geometry/quad';
 
 import { developPage, type Adjustment } from '../documents/develop';
-import { filterChoiceOf, filteringOf, findPage, type FilterChoice } from '../documents/page';
+import { filterChoiceOf, filteringOf, type FilterChoice } from '../documents/page';
 import type { Door, Draft, Page } from '../documents/types';
 import { foldTurn, unfoldTurn, type Crop } from './outline';
 import { makeProof, type Proof } from './proof';
@@ -50,30 +50,12 @@ function adjustmentOf({ back }: Page, { crops, filter }: Verdict): Adjustment {
   return { ...placing, ...filteringOf(filter) };
 }
 
-/** Marks and words belong to a card's sheet, so they cannot follow a side that moves on it. */
-export function movesCardSide({ corners, back }: Page, { crops }: Verdict): boolean {
-  if (!corners || !back) return false;
-  return [corners, back.corners].some((before, i) => !sameQuad(before, foldTurn(crops[i])));
-}
-
 export async function adjustPage(
   engine: Engine,
   door: Door,
   pageId: string,
   verdict: Verdict,
 ): Promise<void> {
-  const movedSide = movesCardSide(findPage(await door.load(), pageId), verdict);
-  if (movedSide) {
-    await door.edit((draft) => {
-      const page = findPage(draft, pageId);
-      Object.assign(page, adjustmentOf(page, verdict), {
-        status: 'pending',
-        marks: [],
-        textPath: null,
-      });
-    });
-  } else {
-    await developPage(engine, door, pageId, (page) => adjustmentOf(page, verdict));
-  }
+  await developPage(engine, door, pageId, (page) => adjustmentOf(page, verdict));
   if (verdict.forAll) await door.edit((draft) => filterAll(draft, verdict.filter));
 }

@@ -15,8 +15,8 @@ interface Watch {
   source: FrameSource;
   auto: boolean;
   signal: AbortSignal;
-  /** Called at the moment of the shot. Returns whether to go on watching. */
-  onShot: (photo: Promise<Bytes>) => boolean;
+  /** Called at the moment of the shot. */
+  onShot: (photo: Promise<Bytes>) => void;
 }
 
 /** Looks for the page in the camera's frames and takes the shot. It remembers the last page shot. */
@@ -45,7 +45,7 @@ export class Watcher {
     while (!watch.signal.aborted) {
       let nextAt = performance.now() + FRAME_GAP_MS;
       try {
-        if (!(await this.look(watch))) return;
+        await this.look(watch);
         dropped = 0;
       } catch (error) {
         if (++dropped === MOST_DROPPED && !watch.signal.aborted) throw error;
@@ -55,22 +55,22 @@ export class Watcher {
     }
   }
 
-  private async look({ source, auto, signal, onShot }: Watch): Promise<boolean> {
+  private async look({ source, auto, signal, onShot }: Watch): Promise<void> {
     const pressedBefore = this.pressed;
     const frame = await source.next();
     try {
       const input = { frame: frame.glimpse, ...this.shutter.getState().hint };
       const reading = await this.engine.run('watchFrame', input, { lane: 'live' });
-      if (signal.aborted) return false;
+      if (signal.aborted) return;
 
       const shutter = advanceShutter(this.shutter.getState(), reading, frame.takenAt);
       // A frame from just before the press will do only if the page was already still and sharp.
       const due =
         pressedBefore || (this.pressed && shutter.countdown > 0) || (auto && shutter.fire);
       this.shutter.setState(due ? disarmShutter(shutter) : shutter);
-      if (!due) return true;
+      if (!due) return;
       this.pressed = false;
-      return onShot(frame.photo());
+      onShot(frame.photo());
     } finally {
       frame.release();
     }

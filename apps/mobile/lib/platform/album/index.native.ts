@@ -1,15 +1,15 @@
 import { EngineError, toFailure } from '@flatleaf/engine/model/failure';
+import { IMPORT_LIMITS } from '@flatleaf/engine/model/intake';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { imageDimensionsFromData } from 'image-dimensions';
 
 import { renderJpeg } from '../camera/jpeg.native';
 import { later } from '../files/disk.native';
 import { logFault } from '../log';
 import { duringSystemScreen } from '../presence';
 import type { Album } from './types';
-
-const HEIF_HEADER = /^ftyp(hei|hev|mif1|msf1)/;
 
 function remove(entry: File | Directory): void {
   if (entry.exists) entry.delete();
@@ -36,7 +36,11 @@ export const album: Album = {
   },
   async read({ uri }) {
     const bytes = await new File(uri).bytes();
-    if (!HEIF_HEADER.test(String.fromCharCode(...bytes.subarray(4, 12)))) return bytes;
+    const header = imageDimensionsFromData(bytes);
+    // One that is too large goes on undecoded, for the engine to refuse.
+    if (header?.type !== 'heic' || header.width * header.height > IMPORT_LIMITS.imagePixels) {
+      return bytes;
+    }
     return renderJpeg(ImageManipulator.manipulate(uri)).catch((error: unknown) => {
       throw new EngineError('image-damaged', toFailure(error).message);
     });
