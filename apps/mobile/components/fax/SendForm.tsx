@@ -1,9 +1,8 @@
-import { router, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import { useOpenDocument } from '../../context/OpenDocumentContext';
-import { usePrompts } from '../../context/PromptsContext';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFaxForm } from '../../hooks/useFaxForm';
 import { strings } from '../../lib/i18n';
 import { Button } from '../ui/Button';
@@ -21,17 +20,12 @@ const words = strings.fax;
 
 export function SendForm(): ReactNode {
   const { pageOrder } = useOpenDocument();
-  const { confirm } = usePrompts();
-  const navigation = useNavigation();
   const form = useFaxForm();
   const { entry, hasCover, pages, stage } = form;
   const sheets = words.sheets(pages.indices.length, hasCover);
 
-  usePreventRemove(stage !== 'sent' && (hasCover || entry.text !== ''), ({ data }) => {
-    void confirm({ ...words.discard, destructive: true }).then(
-      (sure) => sure && navigation.dispatch(data.action),
-    );
-  });
+  useDiscardGuard(stage !== 'sent' && (hasCover || entry.text !== ''), words.discard);
+  // Leaving waits for the render that lifts the guard.
   useEffect(() => {
     if (stage === 'sent') router.dismissTo('/faxes');
   }, [stage]);

@@ -62,7 +62,7 @@ export function tidied(entry: NumberEntry): NumberEntry {
   const isSame =
     parseDigits(text) === parseDigits(typed) &&
     toE164(text, entry.country) === toE164(typed, entry.country);
-  return text && isSame && !STRAY.test(typed) ? { ...entry, text } : entry;
+  return parseDigits(text).length > 2 && isSame && !STRAY.test(typed) ? { ...entry, text } : entry;
 }
 
 /** The entry after a keystroke or a paste. The country follows a number that names its own. */
