@@ -4,6 +4,7 @@ import { usePrompts } from '../context/PromptsContext';
 import { useServices } from '../context/ServicesContext';
 import { titleProblem } from '../lib/features/documents/title';
 import { deleteForGood, moveToTrash, restoreFromTrash } from '../lib/features/documents/trash';
+import { inBatches } from '../lib/features/library/inBatches';
 import { strings } from '../lib/i18n';
 
 type Named = { id: string; title: string };
@@ -23,7 +24,7 @@ export function useDocumentActions(): DocumentActions {
   const { ask, confirm, toast, showError } = usePrompts();
   return useMemo(() => {
     async function restore(ids: string[]): Promise<void> {
-      for (const id of ids) await restoreFromTrash(library, id);
+      await inBatches(ids, (id) => restoreFromTrash(library, id));
       toast({ message: words.trash.restored, tone: 'success' });
     }
     return {
@@ -39,7 +40,7 @@ export function useDocumentActions(): DocumentActions {
         if (title !== null) await library.describe(id, { title });
       },
       async trash(ids) {
-        for (const id of ids) await moveToTrash(library, id);
+        await inBatches(ids, (id) => moveToTrash(library, id));
         toast({
           message: words.trash.moved(ids.length),
           action: { label: strings.common.undo, onPress: () => void restore(ids).catch(showError) },
@@ -55,7 +56,7 @@ export function useDocumentActions(): DocumentActions {
           action: deleteNow,
           destructive: true,
         });
-        if (sure) for (const { id } of documents) await deleteForGood(library, id);
+        if (sure) await inBatches(documents, ({ id }) => deleteForGood(library, id));
       },
     };
   }, [library, ask, confirm, toast, showError]);

@@ -5,6 +5,7 @@ import { useServices } from '../context/ServicesContext';
 import type { DocumentSummary } from '../lib/features/documents/summary';
 import { checkedTitle, titleProblem } from '../lib/features/documents/title';
 import { foldersOf } from '../lib/features/library/browse';
+import { inBatches } from '../lib/features/library/inBatches';
 import { strings } from '../lib/i18n';
 
 export interface FolderActions {
@@ -73,7 +74,7 @@ export function useFolderActions(): FolderActions {
         const chosen = await choose({ title: words.moveTo, options });
         const change = chosen === 'new' ? await askName(words.create, words.createAction) : chosen;
         if (!change) return false;
-        for (const { id } of documents) await library.describe(id, change);
+        await inBatches(documents, ({ id }) => library.describe(id, change));
         toast({ message: words.moved(documents.length, change.folder), tone: 'success' });
         return true;
       },
@@ -97,9 +98,8 @@ export function useFolderActions(): FolderActions {
             ? await askName(words.rename, strings.common.save, name)
             : { folder: null };
         if (!change) return name;
-        for (const { id, folder } of (await library.list()).documents) {
-          if (folder === name) await library.describe(id, change);
-        }
+        const members = (await library.list()).documents.filter(({ folder }) => folder === name);
+        await inBatches(members, ({ id }) => library.describe(id, change));
         return change.folder;
       },
     };

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PremiumRow } from '../../components/premium/PremiumRow';
 import { AppLockRow } from '../../components/protection/AppLockRow';
+import { RecognitionSettings } from '../../components/recognition/RecognitionSettings';
 import { BrandCard } from '../../components/settings/BrandCard';
 import { ChoiceRow } from '../../components/settings/ChoiceRow';
 import { Screen } from '../../components/ui/Screen';
@@ -55,6 +56,7 @@ export default function SettingsRoute(): ReactNode {
             icon="tune-variant"
           />
         </SettingsGroup>
+        <RecognitionSettings />
         <SettingsGroup label={words.yours}>
           <SettingsRow
             icon="draw"

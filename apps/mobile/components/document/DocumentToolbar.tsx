@@ -15,7 +15,8 @@ type Props = { index: number; onPrint: () => void };
 const words = strings.document;
 
 export function DocumentToolbar({ index, onPrint }: Props): ReactNode {
-  const { id, locked, pages, pageOrder } = useOpenDocument();
+  const scan = useOpenDocument();
+  const { id, pages, pageOrder } = scan;
   const { choose } = usePrompts();
   const { allows, ensure } = usePremium();
   const { remove } = usePageActions();
@@ -41,9 +42,8 @@ export function DocumentToolbar({ index, onPrint }: Props): ReactNode {
     },
   };
 
-  function actionOf({ start, needsReadyPage, feature, ...look }: DocumentTool): BarAction {
-    // A lock can be removed after Premium has ended.
-    const needed = feature === 'password' && locked ? undefined : feature;
+  function actionOf({ start, needsReadyPage, feature, freeFor, ...look }: DocumentTool): BarAction {
+    const needed = freeFor?.(scan) ? undefined : feature;
     return {
       ...look,
       premium: needed && !allows(needed),

@@ -11,14 +11,20 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Page } from '../../lib/features/documents/types';
 import { ZoomablePage } from './ZoomablePage';
 
-type Props = { pages: Page[]; index: number; size: Size; onChange: (index: number) => void };
+type Props = {
+  pages: Page[];
+  index: number;
+  size: Size;
+  find?: string;
+  onChange: (index: number) => void;
+};
 
 /** The page in view and one on either side: never more than three full images. */
 const WINDOW = 2;
 const FLICK_SPEED = 250;
 const TURN = { type: 'timing', duration: 220 } as const;
 
-export function Pager({ pages, index, size, onChange }: Props): ReactNode {
+export function Pager({ pages, index, size, find, onChange }: Props): ReactNode {
   const carousel = useRef<CarouselRef>(null);
   const [firstIndex] = useState(index);
   const [zoomedId, setZoomedId] = useState<string | null>(null);
@@ -70,6 +76,7 @@ export function Pager({ pages, index, size, onChange }: Props): ReactNode {
             page={item}
             number={position + 1}
             size={size}
+            find={find}
             zoomed={item.id === zoomedId}
             onZoom={setZoomedId}
           />

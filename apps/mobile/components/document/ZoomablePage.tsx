@@ -7,12 +7,15 @@ import { strings } from '../../lib/i18n';
 import { sizes } from '../../lib/theme/tokens';
 import { MarksLayer } from '../page/MarksLayer';
 import { PagePicture } from '../page/PagePicture';
+import { FoundWords } from '../search/FoundWords';
 import { PageStatus } from './PageStatus';
 
 type Props = {
   page: Page;
   number: number;
   size: Size;
+  /** A search, whose matches are marked on the page. */
+  find?: string;
   zoomed: boolean;
   /** Hears this page's id when it is zoomed in, and null when it is back to its size. */
   onZoom: (pageId: string | null) => void;
@@ -24,6 +27,7 @@ export const ZoomablePage = memo(function ZoomablePage({
   page,
   number,
   size,
+  find,
   zoomed,
   onZoom,
 }: Props): ReactNode {
@@ -45,7 +49,12 @@ export const ZoomablePage = memo(function ZoomablePage({
       >
         <View accessible role="img" aria-label={strings.document.page(number)}>
           <PagePicture page={page} path={page.processedPath ?? page.originalPath} bounds={bounds}>
-            {(unrotated) => <MarksLayer marks={page.marks} size={unrotated} />}
+            {(unrotated) => (
+              <>
+                <MarksLayer marks={page.marks} size={unrotated} />
+                {find ? <FoundWords page={page} size={unrotated} query={find} /> : null}
+              </>
+            )}
           </PagePicture>
         </View>
       </ResumableZoom>

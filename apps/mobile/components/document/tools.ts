@@ -1,5 +1,7 @@
 import type { Option } from '../../context/PromptsContext';
+import type { ScanDocument } from '../../lib/features/documents/types';
 import type { PremiumFeature } from '../../lib/features/premium/standing';
+import { hasSavedText } from '../../lib/features/recognition/plan';
 import { strings } from '../../lib/i18n';
 import type { IconName, Tone } from '../../lib/theme/tokens';
 
@@ -17,6 +19,8 @@ export interface DocumentTool {
   icon: IconName;
   tone: Tone;
   feature?: PremiumFeature;
+  /** When it opens without that feature: saved text and a lock stay in reach after Premium ends. */
+  freeFor?: (scan: ScanDocument) => boolean;
   needsReadyPage?: boolean;
   start: (host: ToolHost) => void | Promise<void>;
 }
@@ -52,13 +56,23 @@ export const documentTools: DocumentTool[] = [
     start: ({ open }) => open('highlight'),
   },
   {
+    label: words.text,
+    icon: 'text-recognition',
+    tone: 'text',
+    feature: 'recognition',
+    freeFor: ({ pages }) => hasSavedText(pages),
+    start: ({ open }) => open('text'),
+  },
+  {
     label: words.protect,
     icon: 'lock-outline',
     tone: 'protect',
     feature: 'password',
+    freeFor: ({ locked }) => locked,
     start: ({ open }) => open('protect'),
   },
   { label: words.print, icon: 'printer-outline', tone: 'print', start: ({ print }) => print() },
+  { label: words.fax, icon: 'fax', tone: 'fax', feature: 'fax', start: ({ open }) => open('fax') },
   {
     label: strings.common.delete,
     icon: 'trash-can-outline',

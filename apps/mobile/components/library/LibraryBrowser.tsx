@@ -4,6 +4,7 @@ import type { LibraryView } from '../../hooks/useLibraryView';
 import { useSelection } from '../../hooks/useSelection';
 import type { DocumentSummary } from '../../lib/features/documents/summary';
 import { sizes } from '../../lib/theme/tokens';
+import { FaxBanner } from '../fax/FaxBanner';
 import { layout } from '../ui/layout';
 import { Measured } from '../ui/Measured';
 import { DocumentGrid } from './DocumentGrid';
@@ -42,6 +43,7 @@ export function LibraryBrowser({ view, onSearch }: Props): ReactNode {
       <View style={styles.banners}>
         <View />
         <UnreadableBanner ids={view.unreadable} />
+        <FaxBanner />
       </View>
       <View style={layout.fill}>
         {view.loading || view.error || shown.length === 0 ? (

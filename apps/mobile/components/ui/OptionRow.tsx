@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePalette } from '../../context/AppearanceContext';
 import type { Option } from '../../context/PromptsContext';
 import { Badge } from './Badge';
 import { Icon } from './Icon';
 import { layout } from './layout';
-import { Text } from './Text';
+import { RowText } from './RowText';
 import { Tile } from './Tile';
 import { Touchable } from './Touchable';
 
@@ -28,16 +28,13 @@ export function OptionRow({ option, chosen, onPress }: Props): ReactNode {
       style={[layout.row, styles.row]}
     >
       {icon && <Tile icon={icon} tone={tone} size={36} />}
-      <View style={layout.fill}>
-        <Text variant="row" weight={chosen ? 600 : 400} tone={tone === 'danger' ? tone : undefined}>
-          {label}
-        </Text>
-        {detail ? (
-          <Text variant="detail" tone="secondary">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <RowText
+        title={label}
+        detail={detail}
+        variant="row"
+        weight={chosen ? 600 : 400}
+        tone={tone === 'danger' ? tone : undefined}
+      />
       {badge ? <Badge label={badge} tone={option.badgeTone ?? tone} /> : null}
       {chosen && <Icon name="check" size={20} colour={tones.brand.text} />}
     </Touchable>

@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { layout } from './layout';
 import { ProgressBar } from './ProgressBar';
+import { RowText } from './RowText';
 import { Text } from './Text';
 
 type Props = {
@@ -26,13 +27,8 @@ export function ProgressCard({
   return (
     <Card style={styles.card}>
       <View style={layout.row}>
-        <View aria-live="polite" style={layout.fill}>
-          <Text weight={600}>{title}</Text>
-          {detail ? (
-            <Text variant="detail" tone="secondary">
-              {detail}
-            </Text>
-          ) : null}
+        <View aria-live="polite" style={[layout.row, layout.fill]}>
+          <RowText title={title} detail={detail} weight={600} />
         </View>
         {progress !== undefined && (
           <Text variant="figure" tone={tone}>

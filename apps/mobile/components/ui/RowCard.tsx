@@ -5,7 +5,7 @@ import type { IconName, Tone } from '../../lib/theme/tokens';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { layout } from './layout';
-import { Text } from './Text';
+import { RowText } from './RowText';
 import { Tile } from './Tile';
 import { Touchable } from './Touchable';
 
@@ -42,16 +42,7 @@ export function RowCard({
       <View style={styles.row}>
         <Main {...(onPress && { onPress })} style={[layout.row, styles.main]}>
           {icon ? <Tile icon={icon} tone={tone} /> : leading}
-          <View style={layout.fill}>
-            <Text weight={600} numberOfLines={2}>
-              {title}
-            </Text>
-            {detail ? (
-              <Text variant="detail" tone="secondary">
-                {detail}
-              </Text>
-            ) : null}
-          </View>
+          <RowText title={title} detail={detail} weight={600} numberOfLines={2} />
           {badge}
           {onPress && !actions && <Icon name="chevron-right" size={18} colour={secondary} />}
         </Main>

@@ -4,6 +4,7 @@ import { usePalette } from '../../context/AppearanceContext';
 import type { IconName, Tone } from '../../lib/theme/tokens';
 import { Icon } from './Icon';
 import { layout } from './layout';
+import { RowText } from './RowText';
 import { Text } from './Text';
 import { Tile } from './Tile';
 import { Touchable } from './Touchable';
@@ -35,16 +36,12 @@ export function SettingsRow({
   return (
     <Row {...control} style={[layout.row, styles.row, { borderColor: hairline }]}>
       <Tile icon={icon} tone={tone} size={36} />
-      <View style={layout.fill}>
-        <Text variant="row" tone={control.disabled ? 'secondary' : undefined}>
-          {label}
-        </Text>
-        {detail ? (
-          <Text variant="detail" tone="secondary">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <RowText
+        title={label}
+        detail={detail}
+        variant="row"
+        tone={control.disabled ? 'secondary' : undefined}
+      />
       <View style={[styles.end, control.disabled && styles.dimmed]}>
         {value ? (
           <Text tone="secondary" style={styles.value}>

@@ -8,7 +8,7 @@ import { IconButton } from './IconButton';
 import { layout } from './layout';
 import { Overlay } from './Overlay';
 import { Lifted } from './OverlayLayer';
-import { Text } from './Text';
+import { RowText } from './RowText';
 
 type Props = {
   title: string;
@@ -33,16 +33,13 @@ export function Sheet({ title, subtitle, onClose, footer, fullBleed, children }:
         style={[styles.sheet, fullBleed && layout.fill, { paddingBottom: bottom }]}
       >
         <View style={styles.header}>
-          <View style={layout.fill}>
-            <Text role="heading" variant="heading" numberOfLines={2}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="detail" tone="secondary">
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
+          <RowText
+            title={title}
+            detail={subtitle}
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+          />
           <IconButton
             icon="close"
             tone="neutral"

@@ -15,7 +15,7 @@ import { useOpenDocument } from '../../../context/OpenDocumentContext';
 import { useCurrentPage } from '../../../hooks/useCurrentPage';
 
 export default function DocumentRoute(): ReactNode {
-  const { page } = useLocalSearchParams<{ page?: string }>();
+  const { page, find } = useLocalSearchParams<{ page?: string; find?: string }>();
   const { desk } = usePalette();
   const { id, pages, pageOrder } = useOpenDocument();
   const [index, turnTo] = useCurrentPage(pageOrder, page);
@@ -40,6 +40,7 @@ export default function DocumentRoute(): ReactNode {
               pages={pages}
               index={index}
               size={size}
+              find={find}
               onChange={setIndex}
             />
           )}
