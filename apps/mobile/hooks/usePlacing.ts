@@ -6,9 +6,11 @@ import { isOnPage } from '../lib/features/markup/lens';
 import {
   findRoom,
   fitToFrame,
+  fractionsOf,
   frameOf,
   isMovable,
   type Movable,
+  pointOf,
   type Step,
   stepFrame,
   whollyOnPage,
@@ -40,8 +42,9 @@ export function usePlacing(
   { lie, middle }: Board,
 ): Placing {
   const [lastFocus, setFocus] = useState<{ pageId?: string; id?: string | null; spot?: Point }>({});
-  const { id: selectedId, spot } = lastFocus.pageId === page.id ? lastFocus : {};
+  const { id: selectedId, spot: aimed } = lastFocus.pageId === page.id ? lastFocus : {};
   const { size } = lie;
+  const spot = aimed && pointOf(aimed, size);
   const marks = draft.marks.filter(isMovable);
   const frames = marks.map((mark) => frameOf(mark, size));
 
@@ -65,7 +68,8 @@ export function usePlacing(
     selected: marks.find(({ id }) => id === selectedId),
     select: (id) => setFocus({ pageId: page.id, id }),
     spot,
-    aim: (at) => setFocus(isOnPage(at, size) ? { pageId: page.id, spot: at } : {}),
+    aim: (at) =>
+      setFocus(isOnPage(at, size) ? { pageId: page.id, spot: fractionsOf(at, size) } : {}),
     add(stamp) {
       if (spot) put(stamp.mark, frameAt(spot, stamp, lie));
       else

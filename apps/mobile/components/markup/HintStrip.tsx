@@ -16,7 +16,7 @@ export function HintStrip({ hint, children }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <View
-      style={[layout.centre, styles.strip, { height: 8 + Math.max(sizes.target, 34 * fontScale) }]}
+      style={[layout.centre, styles.strip, { height: 10 + Math.max(sizes.target, 34 * fontScale) }]}
     >
       {children ?? (
         <Text variant="detail" tone="neutral" centred numberOfLines={2}>
@@ -27,4 +27,4 @@ export function HintStrip({ hint, children }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ strip: { paddingTop: 6, paddingHorizontal: sizes.gutter } });
+const styles = StyleSheet.create({ strip: { paddingHorizontal: sizes.gutter } });

@@ -1,20 +1,22 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { router } from 'expo-router';
 import { type ComponentProps, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../context/AppearanceContext';
 import { useOpenDocument } from '../../context/OpenDocumentContext';
 import { usePrompts } from '../../context/PromptsContext';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { MarkDraft } from '../../hooks/useMarkDraft';
 import { useTask } from '../../hooks/useTask';
 import { strings } from '../../lib/i18n';
 import { Button } from '../ui/Button';
-import { goBack } from '../ui/goBack';
 import { layout } from '../ui/layout';
 import { ToolScreen } from '../ui/ToolScreen';
 
-type Props = Pick<ComponentProps<typeof ToolScreen>, 'title' | 'icon' | 'tone' | 'children'> & {
+type Props = Pick<
+  ComponentProps<typeof ToolScreen>,
+  'title' | 'subtitle' | 'icon' | 'tone' | 'children'
+> & {
   draft: MarkDraft;
   /** Shown under the desk that the children lie on. */
   tools: ReactNode;
@@ -23,22 +25,19 @@ type Props = Pick<ComponentProps<typeof ToolScreen>, 'title' | 'icon' | 'tone' |
 /** The frame of an editor of marks. It saves the draft, and asks before any way out that would lose it. */
 export function MarkupScreen({ draft, tools, children, ...header }: Props): ReactNode {
   const { desk } = usePalette();
-  const { title } = useOpenDocument();
+  const { id, title } = useOpenDocument();
   const { confirm } = usePrompts();
-  const navigation = useNavigation();
   const { run, busy } = useTask();
   const [saved, setSaved] = useState(false);
 
-  usePreventRemove(draft.changed && !saved, ({ data }) => {
-    if (busy) return;
-    void confirm({ ...strings.markup.discard, destructive: true }).then(
-      (sure) => sure && navigation.dispatch(data.action),
-    );
-  });
+  useLeaveGuard(
+    draft.changed && !saved,
+    async () => !busy && (await confirm({ ...strings.markup.discard, destructive: true })),
+  );
   // Leaving waits for the render that lifts the guard.
   useEffect(() => {
-    if (saved) goBack();
-  }, [saved]);
+    if (saved) router.dismissTo(`/document/${id}?page=${draft.page.id}`);
+  }, [saved, id, draft.page.id]);
 
   const saveButton = (
     <Button
@@ -51,7 +50,7 @@ export function MarkupScreen({ draft, tools, children, ...header }: Props): Reac
     />
   );
   return (
-    <ToolScreen {...header} fullBleed subtitle={title} action={saveButton}>
+    <ToolScreen {...header} fullBleed subtitle={header.subtitle ?? title} action={saveButton}>
       <View style={[layout.fill, busy && styles.frozen]}>
         <View style={[layout.fill, { backgroundColor: desk }]}>{children}</View>
         {tools}

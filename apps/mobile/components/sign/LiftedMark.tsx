@@ -1,24 +1,25 @@
 import { BLACK_INK, DRAWING_WIDTH } from '@flatleaf/engine/geometry/marks';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { FRAME_MARGIN } from '../../lib/features/markup/frame';
 import type { Lens } from '../../lib/features/markup/lens';
 import type { Movable } from '../../lib/features/markup/placing';
-import { palettes } from '../../lib/theme/tokens';
-import { Pin } from './Pin';
+import { fixedColours, palettes, shadows } from '../../lib/theme/tokens';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Unzoomed } from './Unzoomed';
 
 type Props = { mark: Movable; lens: SharedValue<Lens> };
 
+const KNOB = 20;
+/** Paper is white in the dark as well. */
+const { accent, solid } = palettes.light.tones.sign;
+
 /** The selected mark, filling its frame so that it moves with it, inside an outline with handles. */
 export function LiftedMark({ mark, lens }: Props): ReactNode {
-  const around = useAnimatedStyle(() => {
-    const edge = -FRAME_MARGIN / lens.get().zoom;
-    return { left: edge, top: edge, right: edge, bottom: edge };
-  });
-  const thin = useAnimatedStyle(() => ({ borderWidth: 1.5 / lens.get().zoom }));
   return (
     <>
       {mark.kind === 'redaction' ? (
@@ -33,17 +34,31 @@ export function LiftedMark({ mark, lens }: Props): ReactNode {
           <Path d={mark.path} fill={mark.colour} />
         </Svg>
       )}
-      <Animated.View style={[styles.surround, around]}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.outline, thin]} />
-        <Pin solid icon="rotate-right" left={0} top={0} lens={lens} />
-        <Pin solid icon="arrow-top-left-bottom-right" left="100%" top="100%" lens={lens} />
-      </Animated.View>
+      <Unzoomed lens={lens}>
+        <View style={styles.outline}>
+          <View style={[layout.centre, styles.knob, styles.turn]}>
+            <Icon name="rotate-right" size={14} colour={fixedColours.onSolid} />
+          </View>
+          <View style={[layout.centre, styles.knob, styles.resize]}>
+            <Icon name="arrow-top-left-bottom-right" size={13} colour={fixedColours.onSolid} />
+          </View>
+        </View>
+      </Unzoomed>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   redaction: { flex: 1, backgroundColor: BLACK_INK },
-  surround: { position: 'absolute' },
-  outline: { borderColor: palettes.light.tones.sign.accent },
+  outline: { position: 'absolute', inset: -FRAME_MARGIN, borderWidth: 1, borderColor: accent },
+  knob: {
+    position: 'absolute',
+    width: KNOB,
+    height: KNOB,
+    borderRadius: KNOB / 2,
+    backgroundColor: solid,
+    boxShadow: shadows.paper,
+  },
+  turn: { left: -KNOB / 2, top: -KNOB / 2 },
+  resize: { right: -KNOB / 2, bottom: -KNOB / 2 },
 });

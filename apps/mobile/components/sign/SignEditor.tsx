@@ -9,9 +9,9 @@ import { HintStrip } from '../markup/HintStrip';
 import { MarkupScreen } from '../markup/MarkupScreen';
 import { PageBoard } from '../markup/PageBoard';
 import { MarksLayer } from '../page/MarksLayer';
+import { Crosshair } from './Crosshair';
 import { MarkFrame } from './MarkFrame';
 import { MarkTools } from './MarkTools';
-import { Pin } from './Pin';
 import { StampBar } from './StampBar';
 import { useMarkPen } from './useMarkPen';
 
@@ -30,6 +30,7 @@ export function SignEditor({ pageId }: Props): ReactNode {
   return (
     <MarkupScreen
       title={words.title}
+      subtitle={selected?.kind === 'redaction' ? words.redactHint : undefined}
       icon="draw"
       tone="sign"
       draft={draft}
@@ -50,7 +51,7 @@ export function SignEditor({ pageId }: Props): ReactNode {
             lens={lens}
           />
         ))}
-        {spot && <Pin icon="crosshairs" left={spot.x} top={spot.y} lens={lens} />}
+        {spot && <Crosshair at={spot} lens={lens} />}
       </PageBoard>
       <BoardBar
         draft={draft}

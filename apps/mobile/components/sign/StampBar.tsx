@@ -29,7 +29,7 @@ const { sign: words, signatures } = strings.markup;
 /** Everything that can be put on a page. */
 export function StampBar({ disabled, onStamp }: Props): ReactNode {
   const { engine } = useServices();
-  const { ask, toast } = usePrompts();
+  const { ask } = usePrompts();
   const { run } = useTask();
   const [{ languageTag }] = useLocales();
   const hasNone = useSignatures().data?.length === 0;
@@ -42,10 +42,6 @@ export function StampBar({ disabled, onStamp }: Props): ReactNode {
   }
   async function write(text: string | null): Promise<void> {
     if (text !== null) onStamp(await textStamp(engine, text));
-  }
-  function redact(): void {
-    onStamp(REDACTION);
-    toast({ message: words.redactHint });
   }
 
   const actions: BarAction[] = [
@@ -61,7 +57,12 @@ export function StampBar({ disabled, onStamp }: Props): ReactNode {
       onPress: () => run(() => write(writtenDate(new Date(), languageTag))),
     },
     { label: words.tick, icon: 'check-bold', onPress: () => onStamp(TICK) },
-    { label: words.redact, icon: 'eye-off-outline', tone: 'neutral', onPress: redact },
+    {
+      label: words.redact,
+      icon: 'eye-off-outline',
+      tone: 'neutral',
+      onPress: () => onStamp(REDACTION),
+    },
   ];
   return (
     <>

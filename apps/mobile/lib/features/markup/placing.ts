@@ -38,6 +38,10 @@ export function fractionsOf({ x, y }: Point, page: Size): Point {
   return { x: x / page.width, y: y / page.height };
 }
 
+export function pointOf({ x, y }: Point, page: Size): Point {
+  return { x: x * page.width, y: y * page.height };
+}
+
 function cornersOf(frame: Frame): Quad {
   return mapQuad(FULL_FRAME, ({ x, y }) => cornerOf(frame, 2 * x - 1, 2 * y - 1));
 }
@@ -46,7 +50,7 @@ export function frameOf(mark: Movable, page: Size): Frame {
   const { id } = mark;
   if (mark.kind !== 'redaction') {
     const width = mark.width * page.width;
-    const centre = { x: mark.x * page.width, y: mark.y * page.height };
+    const centre = pointOf(mark, page);
     return {
       id,
       ...centre,
