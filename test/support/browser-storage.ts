@@ -28,9 +28,10 @@ export function setSwitches(page: Page, switches: Partial<Switches>): Promise<vo
   return setStored(page, 'dev.switches', switches);
 }
 
-/** From the next page load, the user has bought the lifetime plan. */
+/** From the next page load, the user has bought the lifetime plan, and has idle reading off. */
 export async function givePremium(page: Page): Promise<void> {
   const lifetime = { premium: true, plan: 'lifetime', expiresAt: null };
+  await setStored(page, 'settings', { autoRecognise: false });
   await setStored(page, 'dev.storeAccount', lifetime);
   await setStored(page, 'entitlement', { ...lifetime, freeOcrUsedToday: 0, ocrDay: '' });
 }

@@ -78,6 +78,7 @@ export function bootDevice(disk = emptyDisk()): TestDevice {
       if (!bytes) throw new Error(`There is no file ${path}.`);
       return bytes;
     },
+    readText: async (path) => new TextDecoder().decode(await files.read(path)),
     async write(path, bytes) {
       if (disk.files.has(path)) throw new Error(`${path} would be overwritten.`);
       note(path);

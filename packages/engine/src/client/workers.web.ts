@@ -1,6 +1,12 @@
 import type { Bytes } from '../model/bytes';
-import type { FromWorker } from '../model/protocol';
+import type { FromWorker, ToWorker } from '../model/protocol';
 import type { Transport } from './types';
+
+/** A live frame is handed over, not copied. Bytes are copied, since their job may have to run again. */
+function framesIn(message: ToWorker): ImageBitmap[] {
+  const values = message.type === 'start' ? Object.values(message.input) : [];
+  return values.filter((value) => value instanceof ImageBitmap);
+}
 
 /** Runs the engine in Web Workers. Their code is the part named `worker`. */
 export function createWorkerTransport(loadPart: (name: string) => Promise<Bytes>): Transport {
@@ -33,7 +39,8 @@ export function createWorkerTransport(loadPart: (name: string) => Promise<Bytes>
         void started.then((worker) => worker?.terminate());
       };
       return {
-        send: (message) => void started.then((worker) => worker?.postMessage(message)).catch(die),
+        send: (message) =>
+          void started.then((worker) => worker?.postMessage(message, framesIn(message))).catch(die),
         stop,
       };
     },

@@ -1,4 +1,3 @@
-import { faxJobs } from '../fax/jobs';
 import { encodeSurface, toSurface, withBitmap } from '../image/codec';
 import { longEdgeOf, toColour, unpackBits, withLongEdge } from '../image/raster';
 import type { Bytes, EncodedImage } from '../model/bytes';
@@ -80,5 +79,4 @@ export const pageJobs = {
   previewPage,
   shrinkImage,
   exportJpeg,
-  ...faxJobs,
 } satisfies Record<string, Job>;

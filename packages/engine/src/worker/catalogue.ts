@@ -1,5 +1,6 @@
 import { archiveJobs } from '../archive/jobs';
 import { detectJobs } from '../detect/jobs';
+import { faxJobs } from '../fax/jobs';
 import { intakeJobs } from '../intake/jobs';
 import { keyJobs } from '../keys/jobs';
 import { markJobs } from '../marks/jobs';
@@ -10,6 +11,7 @@ import { textJobs } from '../text/jobs';
 export const jobs = {
   ...archiveJobs,
   ...detectJobs,
+  ...faxJobs,
   ...intakeJobs,
   ...keyJobs,
   ...markJobs,

@@ -3,7 +3,7 @@ import type { KeyValueStore } from '../../platform/keyValue';
 import { logFault } from '../../platform/log';
 import { parseJson } from '../storage/json';
 import { revisionNumbers } from '../storage/revisions';
-import { folderOf, type Shelf } from './shelf';
+import { DERIVED, folderOf, type Shelf } from './shelf';
 import { summarise, summarySchema, type DocumentSummary } from './summary';
 
 /** An edit rewrites one shard, and each stays far below Android's limit for one value. */
@@ -53,7 +53,9 @@ export class Catalogue {
     const { documents } = await this.list();
     documents.sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
     for (const [index, { id, revision, fileCount }] of documents.entries()) {
-      const names = await this.files.list(folderOf(id));
+      const names = (await this.files.list(folderOf(id))).filter(
+        (name) => !name.startsWith(DERIVED),
+      );
       if (revisionNumbers(names)[0] !== revision || names.length !== fileCount + 1) {
         await this.shelf.tidy(id).catch(logFault);
         await this.update(id);

@@ -20,6 +20,9 @@ const ROOT = 'documents';
 /** Marks a folder that is being made or removed: with no record in it, it holds nothing to keep. */
 const UNFINISHED = 'unfinished';
 
+/** Begins the name of a file that is worked out from the record. Every change sweeps it first. */
+export const DERIVED = 'derived-';
+
 export type StoredRecord = Revision<DocumentRecord>;
 
 export function folderOf(id: string): string {

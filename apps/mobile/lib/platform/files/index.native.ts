@@ -8,6 +8,7 @@ const root = new Directory(Paths.document, 'flatleaf');
 
 export const files: FileStore = {
   read: (path) => new File(root, path).bytes(),
+  readText: (path) => new File(root, path).text(),
   write: (path, bytes) =>
     writeToDisk(bytes.length, () => {
       const file = new File(root, path);

@@ -31,6 +31,7 @@ export const files: FileStore = {
     if (!bytes) throw new Error(`There is no file ${path}.`);
     return bytes;
   },
+  readText: async (path) => new TextDecoder().decode(await files.read(path)),
   async write(path, bytes) {
     // Asked at the first write, not at start, because Firefox shows a prompt.
     persistence ??= navigator.storage.persist();

@@ -7,6 +7,8 @@ export class StorageFullError extends Error {
 /** The app's own files. Paths are relative, with `/` between names. */
 export interface FileStore {
   read: (path: string) => Promise<Bytes>;
+  /** Decoded natively, which on Hermes is far quicker than `TextDecoder`. */
+  readText: (path: string) => Promise<string>;
   /**
    * Makes a new file and its folders, and refuses to replace one. It is not atomic: being killed
    * can leave the file cut short. Throws `StorageFullError` when there is no room.
