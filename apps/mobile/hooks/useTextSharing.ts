@@ -1,4 +1,3 @@
-import { joinWords } from '@flatleaf/engine/model/words';
 import { setStringAsync } from 'expo-clipboard';
 
 import { useOpenDocument } from '../context/OpenDocumentContext';
@@ -8,6 +7,7 @@ import { readWords } from '../lib/features/documents/pageText';
 import type { Page } from '../lib/features/documents/types';
 import { PlainError } from '../lib/features/errors';
 import { fileStemOf } from '../lib/features/export/fileName';
+import { flowingText } from '../lib/features/recognition/flow';
 import { strings } from '../lib/i18n';
 import { useHandOver } from './useHandOver';
 import { useProtection } from './useProtection';
@@ -30,7 +30,7 @@ export function useTextSharing(): Record<'copy' | 'share', (pages: Page[]) => vo
       run(async () => {
         const door = library.open(id);
         const texts: string[] = [];
-        for (const page of pages) texts.push(joinWords(await readWords(door, page)));
+        for (const page of pages) texts.push(flowingText(await readWords(door, page)));
         const text = texts.filter(Boolean).join('\n\n');
         if (!text) return toast({ message: words.nothingToSend });
         if (!locked || (await confirmUnprotected('text'))) await send(text);

@@ -19,7 +19,7 @@ export function LanguagePicker(picker: Props): ReactNode {
     ({ code, name, nativeName, installed, note }): Option<LanguageCode> => ({
       value: code,
       label: name,
-      detail: nativeName,
+      detail: nativeName === name ? undefined : nativeName,
       badge: installed ? words.installed : note,
       badgeTone: installed ? 'success' : 'neutral',
     }),

@@ -1,5 +1,4 @@
-import { joinWords } from '@flatleaf/engine/model/words';
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../context/AppearanceContext';
@@ -7,6 +6,7 @@ import { usePageWords } from '../../hooks/usePageWords';
 import { useTextSharing } from '../../hooks/useTextSharing';
 import type { Page } from '../../lib/features/documents/types';
 import { explain } from '../../lib/features/explain';
+import { flowingText } from '../../lib/features/recognition/flow';
 import { strings } from '../../lib/i18n';
 import { sizes } from '../../lib/theme/tokens';
 import { PagePicture } from '../page/PagePicture';
@@ -23,6 +23,8 @@ type Props = {
   number: number;
   /** How much of the page has been read, while it is part of a run. */
   progress?: number;
+  /** By page id. A card that scrolls back in holds its height while it loads, or the list would jump. */
+  heights: Map<string, number>;
 };
 
 const words = strings.recognition;
@@ -44,15 +46,19 @@ export const PageTextCard = memo(function PageTextCard({
   page,
   number,
   progress,
+  heights,
 }: Props): ReactNode {
   const { hairline, secondary, tones } = usePalette();
-  const { data, error } = usePageWords(page);
+  const { data, error, isLoading } = usePageWords(page);
   const { copy } = useTextSharing();
-  const text = data && joinWords(data);
+  const text = useMemo(() => data && flowingText(data), [data]);
   const step = stepOf(page, progress);
   const name = strings.document.page(number);
   return (
-    <Card>
+    <Card
+      onLayout={({ nativeEvent }) => heights.set(page.id, nativeEvent.layout.height)}
+      style={isLoading && { minHeight: heights.get(page.id) }}
+    >
       <View style={[layout.row, styles.head]}>
         <View style={[layout.centre, THUMBNAIL]}>
           <PagePicture page={page} bounds={THUMBNAIL} />

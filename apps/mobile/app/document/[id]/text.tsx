@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useOpenDocument } from '../../../context/OpenDocumentContext';
@@ -21,6 +21,7 @@ export default function TextRoute(): ReactNode {
   const { premium } = usePremium();
   const recognition = useRecognition();
   const { language, plan, progress, prepare } = recognition;
+  const [heights] = useState(() => new Map<string, number>());
   const saved = hasSavedText(pages);
   return (
     <ToolScreen
@@ -41,7 +42,7 @@ export default function TextRoute(): ReactNode {
       <FlatList
         data={saved || premium || progress ? pages : []}
         extraData={progress}
-        initialNumToRender={4}
+        initialNumToRender={8}
         maxToRenderPerBatch={2}
         windowSize={7}
         // Android loses the means to select text in a view that was clipped away.
@@ -57,7 +58,12 @@ export default function TextRoute(): ReactNode {
           />
         }
         renderItem={({ item, index }) => (
-          <PageTextCard page={item} number={index + 1} progress={progress?.unsaved[item.id]} />
+          <PageTextCard
+            page={item}
+            number={index + 1}
+            progress={progress?.unsaved[item.id]}
+            heights={heights}
+          />
         )}
       />
     </ToolScreen>

@@ -63,15 +63,15 @@ export function fetchPack(
   signal: AbortSignal,
   onReceived: (count: number) => void,
 ): Promise<Bytes> {
+  onReceived(0);
   return ask(`${packsUrl(serverUrl)}/${code}`, signal, async ({ body }, alive) => {
     const bytes = new Uint8Array(size);
     const reader = body?.getReader();
     for (let received = 0; ; alive()) {
-      onReceived(received);
       const chunk = (await reader?.read())?.value;
       if (!chunk) return bytes;
       bytes.set(chunk, received);
-      received += chunk.length;
+      onReceived((received += chunk.length));
     }
   });
 }

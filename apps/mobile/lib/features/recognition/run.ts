@@ -55,10 +55,12 @@ export async function runPlan(
   async function read(index: number): Promise<Transcript | null> {
     const [{ page }] = await finishedPages(library, door, [plan.pages[index].id], signal);
     if (page.status === 'failed') return null;
-    return transcribe(parts, door, page, language, {
+    const transcript = await transcribe(parts, door, page, language, {
       signal,
       onProgress: (fraction) => onProgress(page.id, fraction),
     });
+    onProgress(page.id, 1);
+    return transcript;
   }
 
   await makeInOrder(plan.pages.length, read, async (transcript, index) => {

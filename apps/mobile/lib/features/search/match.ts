@@ -1,12 +1,10 @@
 import type { Word } from '@flatleaf/engine/model/words';
 
 import { fold } from '../library/fold';
+import { gapAfter } from '../recognition/flow';
 
 /** Marks that print, recognition and keyboards each write their own way. A search ignores them. */
 const HYPHENS_AND_QUOTES = /[-\u00ad\u2010-\u2015'"`\u02bc\u2018-\u201f«»]/g;
-
-/** A word that ends so runs on into the next line: a hyphen, or a script that has no spaces. */
-const RUNS_ON = /.[-\u00ad\u2010]$|[\u3000-\u9fff]$/;
 
 /** Keeps the words apart while a page is folded in one call, which on Hermes is far quicker. */
 const BETWEEN_WORDS = '\u001f';
@@ -18,10 +16,6 @@ export function searchable(text: string): string {
 
 export function termsOf(query: string): string[] {
   return searchable(query).split(/\s+/).filter(Boolean);
-}
-
-function gapAfter({ text, after }: Word): string {
-  return after === '' || (after !== ' ' && RUNS_ON.test(text)) ? '' : ' ';
 }
 
 /** Each word as it is searched, with the gap after it. Joined, they are the page's searchable text. */

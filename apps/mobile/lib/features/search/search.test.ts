@@ -1,6 +1,6 @@
 import { boxCorners } from '@flatleaf/engine/geometry/quad';
 import type { Word } from '@flatleaf/engine/model/words';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { bootDevice } from '../../../../../test/support/device';
 import { addDocument, keyEngine, wordsOf } from '../../../../../test/support/documents';
@@ -115,6 +115,7 @@ describe('the index', () => {
 
   it('is gone before the lock is recorded, wherever the app is killed', async () => {
     const { seal } = await makeSeal({ ...bootDevice(), engine: keyEngine }, 'abcd1');
+    vi.spyOn(console, 'warn').mockImplementation(() => {});
     const outcomes = new Set();
     for (let steps = 0, killed = true; killed; steps++) {
       const device = bootDevice();
