@@ -28,7 +28,7 @@ interface Entry {
   promise: number;
 }
 
-const SHORTLIST = 100;
+const SHORTLIST = 40;
 const SHORTEST_SIDE = 24;
 const FAINTEST_SIDE = 0.15;
 /** In shares of the picture: the least area, and how far a corner may lie out of view. */

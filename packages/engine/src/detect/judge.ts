@@ -19,7 +19,7 @@ const WEIGHTS: Record<keyof Cues, [rank: number, likeness: number]> = {
   weakestStep: [6.5, 0],
   meeting: [8.5, 0],
   worstOverrun: [-7.5, -2.5],
-  stripe: [-4.5, 0],
+  stripe: [-4.5, -3],
   lighter: [3.5, 1],
   weakestContrast: [5, 0],
   white: [6, 1],
@@ -56,6 +56,7 @@ export function judge(candidate: Candidate, evidence: Evidence): Verdict {
     rank += WEIGHTS[cue][0] * cues[cue];
     likeness += WEIGHTS[cue][1] * cues[cue];
   }
-  // A single edge is as likely a banner across the page as the end of it.
-  return { cues, rank, isPage: likeness >= LEAST_LIKENESS && cues.borders < 3 };
+  // One edge alone may be a banner across the page, and a dark band between two a keyboard.
+  const mostBorders = cues.lighter > 0 ? 2 : 1;
+  return { cues, rank, isPage: likeness >= LEAST_LIKENESS && cues.borders <= mostBorders };
 }

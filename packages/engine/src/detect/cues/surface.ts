@@ -15,7 +15,7 @@ export interface SurfaceCues {
   white: number;
   /** How much of the inside is one even surface, print aside. */
   smooth: number;
-  /** It is no lighter than printed white paper around it: a picture or table on the page. */
+  /** It is hardly lighter than printed white paper around it: a picture or table on the page. */
   illustration: number;
 }
 
@@ -40,7 +40,8 @@ function contrast(a: Colour, b: Colour): number {
 }
 
 /** About this many spots of print make a paragraph. */
-const PARAGRAPH = 60;
+const PARAGRAPH = 80;
+const CLEARLY_LIGHTER = 0.35;
 
 const RIM_STOPS = Array.from({ length: 12 }, (_, i) => (i + 0.5) / 12);
 
@@ -85,7 +86,7 @@ export function surfaceCues({ corners, sides }: Candidate, evidence: Evidence): 
   const lighter = around(({ inside, outside }) => saturate(inside.light - outside.light, 6));
   return {
     lighter,
-    illustration: lighter < 0.2 ? printedPaperAround(corners, evidence) : 0,
+    illustration: lighter < CLEARLY_LIGHTER ? printedPaperAround(corners, evidence) : 0,
     smooth: smoothness(scene, corners),
     weakestContrast: Math.min(
       ...rims.map((rim) =>
