@@ -6,31 +6,41 @@ import { sumOf } from './statistics';
 
 const TILE = 48;
 const STEP = 3;
-/** Tiles that vary less hold no print. */
-const LEAST_DEVIATION = 12;
+const LEAST_CONTRAST = 40;
 const SMALLEST_BANNER_AREA = 1500;
 const EDGE = 2;
 
-/** Print is the rarer tone, so it skews the brightness around it towards itself. */
-function isLightOnDark({ width, height, data }: GreyRaster): boolean {
+/**
+ * 1 for light print, -1 for dark: print is the rarer tone, so it skews a tile's brightness towards
+ * itself. 0 unless the tone changes and changes back, which at a mere edge it does not.
+ */
+function printInTile({ width, data }: GreyRaster, corner: number): number {
+  let [sum, squares, cubes, hasStrokes] = [0, 0, 0, false];
+  for (let row = corner; row < corner + TILE * width; row += STEP * width) {
+    let [low, high, travel] = [255, 0, 0];
+    for (let i = row; i < row + TILE; i += STEP) {
+      const level = data[i];
+      sum += level;
+      squares += level * level;
+      cubes += level * level * level;
+      low = Math.min(low, level);
+      high = Math.max(high, level);
+      if (i > row) travel += Math.abs(level - data[i - STEP]);
+    }
+    hasStrokes ||= high - low > LEAST_CONTRAST && travel > 1.8 * (high - low);
+  }
   const count = (TILE / STEP) ** 2;
+  const mean = sum / count;
+  return hasStrokes ? Math.sign(cubes / count - (3 * mean * squares) / count + 2 * mean ** 3) : 0;
+}
+
+function isLightOnDark(page: GreyRaster): boolean {
   let [light, dark] = [0, 0];
-  for (let top = 0; top + TILE <= height; top += TILE) {
-    for (let left = 0; left + TILE <= width; left += TILE) {
-      let [sum, squares, cubes] = [0, 0, 0];
-      for (let y = top; y < top + TILE; y += STEP) {
-        for (let x = left; x < left + TILE; x += STEP) {
-          const level = data[y * width + x];
-          sum += level;
-          squares += level * level;
-          cubes += level * level * level;
-        }
-      }
-      const mean = sum / count;
-      const variance = squares / count - mean ** 2;
-      if (variance < LEAST_DEVIATION ** 2) continue;
-      if (cubes / count - 3 * mean * variance - mean ** 3 > 0) light++;
-      else dark++;
+  for (let top = 0; top + TILE <= page.height; top += TILE) {
+    for (let left = 0; left + TILE <= page.width; left += TILE) {
+      const print = printInTile(page, top * page.width + left);
+      if (print > 0) light++;
+      if (print < 0) dark++;
     }
   }
   return light > 2 * dark;

@@ -22,6 +22,8 @@ const SAMPLES = 8000;
 
 const sizeOf = (blot: Blot): number => Math.max(widthOf(blot), heightOf(blot));
 const thicknessOf = (blot: Blot): number => Math.min(widthOf(blot), heightOf(blot));
+/** Neither a crowd of specks nor one large drawing must pass for the text. */
+const weightOf = (blot: Blot): number => Math.min(thicknessOf(blot), 30);
 
 /** Counted from the middle of the page. */
 function sampleInk({ width, height, data }: InkMask, letters: Blot[]): Point[] {
@@ -78,8 +80,7 @@ export function surveyInk(ink: InkMask, blots: Blot[]): Survey | null {
       blot.area < SOLID * areaOf(blot) &&
       sizeOf(blot) < Math.min(longEdgeOf(ink) / 3, 12 * thicknessOf(blot)),
   );
-  // Weighing by size keeps a crowd of specks from passing for the text.
-  const size = medianOf(candidates, sizeOf, thicknessOf);
+  const size = medianOf(candidates, sizeOf, weightOf);
   const letters = candidates.filter((blot) => sizeOf(blot) > size / 4);
   if (letters.length === 0) return null;
 
@@ -95,7 +96,7 @@ export function surveyInk(ink: InkMask, blots: Blot[]): Survey | null {
   const sideways = angle > 45;
   return {
     letters,
-    letterHeight: medianOf(typical, sideways ? widthOf : heightOf, thicknessOf),
+    letterHeight: medianOf(typical, sideways ? widthOf : heightOf, weightOf),
     sideways,
     skew: sideways ? angle - 90 : angle,
   };

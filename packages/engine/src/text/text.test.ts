@@ -142,6 +142,14 @@ describe('reading', () => {
     expect(textOn(blankPage({ turn: 180 }).print('Paid', -100, 0, { size: 90 }))).toBe('Paid');
   });
 
+  test('a few words on a tinted card with a drawing are read', () => {
+    const page = blankPage();
+    page.surface.fillStyle = '#abc';
+    page.surface.fillRect(-440, -340, 850, 650);
+    page.surface.strokeRect(100, -200, 250, 300);
+    expect(textOn(page.print('Valid until 2031'))).toBe('Valid until 2031');
+  });
+
   test('text beside a picture is read without its noise', () => {
     const page = picture(4, 3000, 20);
     page.surface.fillStyle = 'white';
