@@ -24,7 +24,7 @@ async function ask<Result>(
   signal.addEventListener('abort', abort);
   try {
     stopIfCancelled(signal);
-    const response = await fetch(url, { signal: request.signal, cache: 'no-store' });
+    const response = await fetch(url, { signal: request.signal });
     failure = response.ok ? words.cut : words.serverFailed;
     if (!response.ok) throw new Error(`${url} answered ${response.status}.`);
     return await read(response, () => {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { logFault } from '../../platform/log';
 import type { Library } from '../documents/library';
 import { readWords } from '../documents/pageText';
-import { folderOf } from '../documents/shelf';
+import { DERIVED, folderOf } from '../documents/shelf';
 import type { DocumentSummary } from '../documents/summary';
 import { encodeJson, parseJson } from '../storage/json';
 import { piecesOf } from './match';
@@ -19,7 +19,7 @@ const indexSchema = z.object({
 export type IndexedPage = z.infer<typeof indexSchema>['pages'][number];
 
 const pathOf = ({ id, revision }: DocumentSummary): string =>
-  `${folderOf(id)}/derived-search-${revision}.json`;
+  `${folderOf(id)}/${DERIVED}search-${revision}.json`;
 
 export function hasSearchableText(summary: DocumentSummary): boolean {
   return !summary.locked && summary.pageCount > summary.pendingPages + summary.unreadPages;
@@ -49,7 +49,7 @@ export async function indexedPages(
   library: Library,
   summary: DocumentSummary,
 ): Promise<IndexedPage[]> {
-  const [read] = await Promise.allSettled([library.files.read(pathOf(summary))]);
+  const [read] = await Promise.allSettled([library.files.readText(pathOf(summary))]);
   const stored = read.status === 'fulfilled' ? parseJson(indexSchema, read.value) : null;
   return stored?.pages ?? rebuild(library, summary);
 }
