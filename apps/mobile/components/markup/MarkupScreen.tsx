@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../context/AppearanceContext';
 import { useOpenDocument } from '../../context/OpenDocumentContext';
-import { usePrompts } from '../../context/PromptsContext';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { MarkDraft } from '../../hooks/useMarkDraft';
 import { useTask } from '../../hooks/useTask';
 import { strings } from '../../lib/i18n';
+import { guardExits } from '../../lib/platform/exits';
 import { Button } from '../ui/Button';
+import { goBack } from '../ui/goBack';
 import { layout } from '../ui/layout';
 import { ToolScreen } from '../ui/ToolScreen';
 
@@ -26,14 +27,12 @@ type Props = Pick<
 export function MarkupScreen({ draft, tools, children, ...header }: Props): ReactNode {
   const { desk } = usePalette();
   const { id, title } = useOpenDocument();
-  const { confirm } = usePrompts();
   const { run, busy } = useTask();
   const [saved, setSaved] = useState(false);
 
-  useLeaveGuard(
-    draft.changed && !saved,
-    async () => !busy && (await confirm({ ...strings.markup.discard, destructive: true })),
-  );
+  const unsaved = draft.changed && !saved;
+  useDiscardGuard(unsaved && !busy, strings.markup.discard);
+  useEffect(() => (unsaved ? guardExits(goBack) : undefined), [unsaved]);
   // Leaving waits for the render that lifts the guard.
   useEffect(() => {
     if (saved) router.dismissTo(`/document/${id}?page=${draft.page.id}`);

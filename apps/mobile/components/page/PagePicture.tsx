@@ -1,6 +1,5 @@
 import { fitInside, turnSize } from '@flatleaf/engine/geometry/quad';
 import type { Size } from '@flatleaf/engine/model/plane';
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +9,7 @@ import type { Cover } from '../../lib/features/documents/summary';
 import { strings } from '../../lib/i18n';
 import { fixedColours, palettes, shadows } from '../../lib/theme/tokens';
 import { Text } from '../ui/Text';
+import { UncachedImage } from './UncachedImage';
 
 type Props = {
   page: Cover;
@@ -39,15 +39,7 @@ export function PagePicture({
   return (
     <View style={[styles.paper, shown]}>
       <View style={[styles.face, turned]}>
-        {uri && (
-          <Image
-            source={{ uri }}
-            accessibilityLabel=""
-            cachePolicy="none"
-            contentFit="fill"
-            style={styles.image}
-          />
-        )}
+        {uri && <UncachedImage uri={uri} fit="fill" />}
         {children?.(unrotated)}
       </View>
       {failed && !uri && (
@@ -66,5 +58,4 @@ const styles = StyleSheet.create({
     boxShadow: shadows.paper,
   },
   face: { position: 'absolute', isolation: 'isolate' },
-  image: { width: '100%', height: '100%', pointerEvents: 'none' },
 });

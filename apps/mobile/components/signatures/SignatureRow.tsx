@@ -1,5 +1,4 @@
 import { format } from 'date-fns/format';
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,8 +8,8 @@ import { useTask } from '../../hooks/useTask';
 import type { Signature } from '../../lib/features/markup/signatures';
 import { strings } from '../../lib/i18n';
 import { fixedColours, radii } from '../../lib/theme/tokens';
+import { UncachedImage } from '../page/UncachedImage';
 import { IconButton } from '../ui/IconButton';
-import { layout } from '../ui/layout';
 import { RowCard } from '../ui/RowCard';
 
 type Props = { signature: Signature; onPress?: () => void };
@@ -27,15 +26,7 @@ export function SignatureRow({ signature, onPress }: Props): ReactNode {
       onPress={onPress}
       leading={
         <View style={[styles.paper, { borderColor: hairline }]}>
-          {uri && (
-            <Image
-              source={{ uri }}
-              accessibilityLabel=""
-              cachePolicy="none"
-              contentFit="contain"
-              style={layout.fill}
-            />
-          )}
+          {uri && <UncachedImage uri={uri} fit="contain" />}
         </View>
       }
       actions={

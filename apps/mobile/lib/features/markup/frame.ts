@@ -11,12 +11,10 @@ export interface Frame extends Point, Size {
   stretchy: boolean;
 }
 
-export type Handle = 'resize' | 'turn';
-
 /** A frame, and the part of it that a finger holds. */
 export interface Grip {
   frame: Frame;
-  part: Handle | 'body';
+  part: 'body' | 'resize' | 'turn';
 }
 
 /** How far outside a mark its outline and handles lie, on screen. */
