@@ -17,8 +17,8 @@ import { useStoredValue } from './useStoredValue';
 
 export interface Progress {
   total: number;
-  /** How much has been read of each page that is not saved yet. */
-  unsaved: Record<string, number>;
+  /** How much has been read of each page that is not saved yet. Null while it waits. */
+  unsaved: Record<string, number | null>;
 }
 
 export interface Recognition {
@@ -66,7 +66,7 @@ export function useRecognition(): Recognition {
     const planned = await agreedPages(door, order.plan.pages);
     if (planned.length === 0) return setChoice(null);
 
-    const unsaved = Object.fromEntries(planned.map((page) => [page.id, 0]));
+    const unsaved: Progress['unsaved'] = Object.fromEntries(planned.map((page) => [page.id, null]));
     const report = (): void => setProgress({ total: planned.length, unsaved: { ...unsaved } });
     report();
     await install(order.language, signal);

@@ -21,8 +21,8 @@ import { SelectableText } from './SelectableText';
 type Props = {
   page: Page;
   number: number;
-  /** How much of the page has been read, while it is part of a run. */
-  progress?: number;
+  /** How much of the page has been read, while it is part of a run. Null while it waits. */
+  progress?: number | null;
   /** By page id. A card that scrolls back in holds its height while it loads, or the list would jump. */
   heights: Map<string, number>;
 };
@@ -35,8 +35,11 @@ const ICONS = {
   failed: 'alert-circle-outline',
 } as const;
 
-function stepOf({ textPath, status }: Page, progress?: number): keyof typeof words.steps | null {
-  if (progress !== undefined) return progress > 0 ? 'reading' : 'waiting';
+function stepOf(
+  { textPath, status }: Page,
+  progress: Props['progress'],
+): keyof typeof words.steps | null {
+  if (progress !== undefined) return progress === null ? 'waiting' : 'reading';
   if (textPath) return null;
   return status === 'failed' ? 'failed' : 'unread';
 }
@@ -73,7 +76,7 @@ export const PageTextCard = memo(function PageTextCard({
             </Text>
           )}
           {step === 'reading' && (
-            <ProgressBar label={name} progress={progress} tone="text" height={3} />
+            <ProgressBar label={name} progress={progress ?? 0} tone="text" height={3} />
           )}
         </View>
         <View style={[layout.centre, styles.end]}>

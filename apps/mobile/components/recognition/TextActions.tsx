@@ -29,7 +29,7 @@ export function TextActions({ recognition }: Props): ReactNode {
 
   if (download) return <DownloadCard download={download} onCancel={cancel} />;
   if (progress) {
-    const fractions = Object.values(progress.unsaved);
+    const fractions = Object.values(progress.unsaved).map((fraction) => fraction ?? 0);
     const saved = progress.total - fractions.length;
     return (
       <ProgressCard

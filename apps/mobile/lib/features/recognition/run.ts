@@ -1,4 +1,5 @@
 import type { LanguageCode } from '@flatleaf/contract/languages';
+import { LONG_JOB_WORKERS } from '@flatleaf/engine/client/engine';
 import { makeInOrder } from '@flatleaf/engine/client/in-order';
 import { z } from 'zod';
 
@@ -34,7 +35,7 @@ interface Order {
   plan: Plan;
   language: LanguageCode;
   signal: AbortSignal;
-  /** Hears how much of a page has been read. */
+  /** Hears how much of a page has been read, from 0 when a worker takes it up. */
   onProgress: (pageId: string, fraction: number) => void;
   onSaved: (pageId: string) => void;
 }
@@ -52,6 +53,11 @@ export async function runPlan(
   await remember(run);
   await library.describe(door.id, { ocrLanguage: language });
 
+  const queued = plan.pages.map(({ id }) => id);
+  const takeUp = (count: number): void =>
+    queued.splice(0, count).forEach((id) => onProgress(id, 0));
+  takeUp(LONG_JOB_WORKERS);
+
   async function read(index: number): Promise<Transcript | null> {
     const [{ page }] = await finishedPages(library, door, [plan.pages[index].id], signal);
     if (page.status === 'failed') return null;
@@ -60,6 +66,7 @@ export async function runPlan(
       onProgress: (fraction) => onProgress(page.id, fraction),
     });
     onProgress(page.id, 1);
+    takeUp(1);
     return transcript;
   }
 
