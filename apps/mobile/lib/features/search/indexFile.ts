@@ -11,9 +11,11 @@ import { piecesOf } from './match';
 // A document's searchable text is one file in its own folder. Every change sweeps that file before
 // it writes its record, so wherever the app is killed, no text outlasts a lock, a redaction or a purge.
 
+/** Raise it when `piecesOf` changes, and every file is made again. */
+const FORMAT = 2;
+
 const indexSchema = z.object({
-  /** Raise it when `piecesOf` changes, and every file is made again. */
-  format: z.literal(1),
+  format: z.literal(FORMAT),
   pages: z.array(z.object({ id: z.string(), text: z.string() })),
 });
 export type IndexedPage = z.infer<typeof indexSchema>['pages'][number];
@@ -38,7 +40,7 @@ async function rebuild(library: Library, summary: DocumentSummary): Promise<Inde
     .hold(summary.id, async (current) => {
       if (current?.number !== summary.revision || current.value.locked) return;
       await library.files.remove(pathOf(summary));
-      await library.files.write(pathOf(summary), encodeJson({ format: 1, pages }));
+      await library.files.write(pathOf(summary), encodeJson({ format: FORMAT, pages }));
     })
     .catch(logFault);
   return pages;

@@ -3,32 +3,48 @@ import type { Word } from '@flatleaf/engine/model/words';
 import { fold } from '../library/fold';
 import { gapAfter } from '../recognition/flow';
 
-/** Marks that print, recognition and keyboards each write their own way. A search ignores them. */
-const HYPHENS_AND_QUOTES = /[-\u00ad\u2010-\u2015'"`\u02bc\u2018-\u201f«»]/g;
+// Print, recognition and keyboards each write these their own way, so a search ignores them.
+const HYPHENS_AND_QUOTES = /[-\u00ad\u2010-\u2015\u2212'"`\u02bc\u2018-\u201f«»「」]/g;
+const SIGNS = /[()[\]?!¿¡;、。$€£¥]|[.,:](?!\d)/g;
+const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const THOUSANDS_MARK = /[.,](?=\d{3}(?!\d))/g;
+
+/** In an amount or a date, these and the slash count as one. */
+const NUMBER_MARK = /[.,]/g;
 
 /** Keeps the words apart while a page is folded in one call, which on Hermes is far quicker. */
-const BETWEEN_WORDS = '\u001f';
+const BETWEEN_WORDS = '\ue000';
+
+/** The space between groups of digits, as in a telephone number, an IBAN or 1 234. */
+const DIGIT_GAP = / (?:(?<=\d\d )(?=\ue000?\d\d)|(?<=\d )(?=\ue000?\d{3}))/g;
 
 /** Text as it is searched. */
 export function searchable(text: string): string {
-  return fold(text).replace(HYPHENS_AND_QUOTES, '');
+  return [HYPHENS_AND_QUOTES, INVISIBLE, SIGNS, THOUSANDS_MARK]
+    .reduce((rest, ignored) => rest.replace(ignored, ''), fold(text))
+    .replace(NUMBER_MARK, '/');
 }
 
 export function termsOf(query: string): string[] {
   return searchable(query).split(/\s+/).filter(Boolean);
 }
 
+/** The terms side by side, as they would stand in a page's searchable text. */
+export function phraseOf(terms: string[]): string {
+  return terms.join(' ').replace(DIGIT_GAP, '');
+}
+
 /** Each word as it is searched, with the gap after it. Joined, they are the page's searchable text. */
 export function piecesOf(words: Word[]): string[] {
   const marked = words.map((word) => word.text.replaceAll(BETWEEN_WORDS, '') + gapAfter(word));
-  return searchable(marked.join(BETWEEN_WORDS)).split(BETWEEN_WORDS);
+  return searchable(marked.join(BETWEEN_WORDS)).replace(DIGIT_GAP, '').split(BETWEEN_WORDS);
 }
 
 /** The words that hold the terms as a phrase or, on a page without the phrase, any of the terms. */
 export function matchingWords(words: Word[], terms: string[]): Word[] {
   const pieces = piecesOf(words);
   const text = pieces.join('');
-  const phrase = terms.join(' ');
+  const phrase = phraseOf(terms);
   const matched = new Uint8Array(text.length);
   for (const wanted of terms.length > 1 && text.includes(phrase) ? [phrase] : terms) {
     for (let at = text.indexOf(wanted); at >= 0; at = text.indexOf(wanted, at + wanted.length)) {

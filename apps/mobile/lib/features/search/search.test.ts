@@ -40,10 +40,24 @@ describe('matching', () => {
     ['ΟΔΌΣ Αθηνάς', 'οδος', 'ΟΔΌΣ'],
     ['costs (net) $5.00 or 5x00', '(net) $5.00', '(net) $5.00'],
     ['rent for May is late', 'late rent', 'rent late'],
+    ['paid to Okonkwo today', ' “Okonkwo”. ', 'Okonkwo'],
+    ['made in the U.S.A. by us', 'usa?', 'U.S.A.'],
+    ['total 1,234.50 due', '1234.5', '1,234.50'],
+    ['Summe 1.234,50 €', '€1,234.50', '1.234,50'],
+    ['total 1 234,50 dû', '1234.50', '1 234,50'],
+    ['1 item 1234.50', '1\u202f234,50', '1234.50'],
+    ['Suite 900 in 1900', '9.00', ''],
+    ['quantity 2 9.00', '29.00', ''],
+    ['on 12.03.2027 at', '12/03/2027', '12.03.2027'],
+    ['IBAN DE89 3704 0044 05', 'de893704004405', 'DE89 3704 0044 05'],
+    ['call (555) 010-4477 now', '\u202a5550104477\u202c', '(555) 010-4477'],
+    ['room 42', '４２', '42'],
     ['some text', '', ''],
   ])('in %j, %j marks %j', (text, query, marked) => {
     const found = matchingWords(printed(text), termsOf(query));
     expect(found.map((word) => word.text).join(' ')).toBe(marked);
+    // A hit hands its terms to the document's screen as one string.
+    expect(termsOf(termsOf(query).join(' '))).toEqual(termsOf(query));
   });
 
   it('shows the match as printed, among the words around it', () => {

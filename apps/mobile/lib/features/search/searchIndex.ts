@@ -2,7 +2,7 @@ import { logFault } from '../../platform/log';
 import type { Library } from '../documents/library';
 import type { DocumentSummary } from '../documents/summary';
 import { hasSearchableText, indexedPages, type IndexedPage } from './indexFile';
-import { searchable } from './match';
+import { phraseOf, searchable } from './match';
 
 const LOADED_AT_ONCE = 50;
 
@@ -79,7 +79,7 @@ export class SearchIndex {
 
 /** The first page with the terms as a phrase, or else the first with the most of them. */
 export function bestPageId(pages: IndexedPage[], terms: string[]): string | null {
-  const wanted = terms.length > 1 ? [terms.join(' '), ...terms] : terms;
+  const wanted = terms.length > 1 ? [phraseOf(terms), ...terms] : terms;
   const scores = pages.map(({ text }) => wanted.filter((each) => text.includes(each)).length);
   const best = Math.max(0, ...scores);
   return best > 0 ? pages[scores.indexOf(best)].id : null;
