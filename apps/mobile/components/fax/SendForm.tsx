@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import { useOpenDocument } from '../../context/OpenDocumentContext';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFaxForm } from '../../hooks/useFaxForm';
 import { strings } from '../../lib/i18n';
 import { Button } from '../ui/Button';
 import { ProgressCard } from '../ui/ProgressCard';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { useDiscardGuard } from '../ui/useDiscardGuard';
 import { CoverFields } from './CoverFields';
 import { FaxFrame } from './FaxFrame';
 import { LimitBanner } from './LimitBanner';

@@ -4,15 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../context/AppearanceContext';
 import { useOpenDocument } from '../../context/OpenDocumentContext';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { MarkDraft } from '../../hooks/useMarkDraft';
 import { useTask } from '../../hooks/useTask';
 import { strings } from '../../lib/i18n';
-import { guardExits } from '../../lib/platform/exits';
 import { Button } from '../ui/Button';
-import { goBack } from '../ui/goBack';
 import { layout } from '../ui/layout';
 import { ToolScreen } from '../ui/ToolScreen';
+import { useDiscardGuard } from '../ui/useDiscardGuard';
 
 type Props = Pick<
   ComponentProps<typeof ToolScreen>,
@@ -30,9 +28,7 @@ export function MarkupScreen({ draft, tools, children, ...header }: Props): Reac
   const { run, busy } = useTask();
   const [saved, setSaved] = useState(false);
 
-  const unsaved = draft.changed && !saved;
-  useDiscardGuard(unsaved && !busy, strings.markup.discard);
-  useEffect(() => (unsaved ? guardExits(goBack) : undefined), [unsaved]);
+  useDiscardGuard(draft.changed && !saved && !busy, strings.markup.discard);
   // Leaving waits for the render that lifts the guard.
   useEffect(() => {
     if (saved) router.dismissTo(`/document/${id}?page=${draft.page.id}`);
