@@ -27,6 +27,8 @@ export interface Option<Value> {
   value: Value;
   label: string;
   detail?: string;
+  /** Not shown, but found by a picker's search. */
+  keywords?: string;
   icon?: IconName;
   tone?: Tone;
   badge?: string;

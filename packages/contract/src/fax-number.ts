@@ -3,7 +3,7 @@ import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js'
 const E164 = /^\+[1-9]\d{6,14}$/;
 
 /** Separators, and the invisible direction marks that come with a number copied from Contacts. */
-const PUNCTUATION = /[\s()[\]./\-\u00ad\u200b-\u2015\u202a-\u202e\u2066-\u2069\u2212\u30fc]/g;
+const PUNCTUATION = /[\s()[\]./_·•∙・\-\u00ad\u200b-\u2015\u202a-\u202e\u2060-\u2069\u2212\u30fc]/g;
 
 /**
  * A number as typed or pasted, in E.164 form, or null unless it has 7 to 15 digits with its country

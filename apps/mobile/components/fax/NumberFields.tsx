@@ -1,3 +1,4 @@
+import { parseDigits } from 'libphonenumber-js';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import {
@@ -22,12 +23,14 @@ const words = strings.fax;
 
 export function NumberFields({ entry, onChange }: Props): ReactNode {
   const { number, problem, doubtful } = readNumber(entry);
+  // Regrouping on blur is not typing: hiding a complaint then would move what is being tapped.
+  const digits = parseDigits(entry.text);
   const [pausedAt, setPausedAt] = useState('');
   useEffect(() => {
-    const timer = setTimeout(() => setPausedAt(entry.text), PAUSE_MS);
+    const timer = setTimeout(() => setPausedAt(digits), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [entry.text]);
-  const paused = pausedAt === entry.text;
+  }, [digits]);
+  const paused = pausedAt === digits;
 
   return (
     <>

@@ -15,7 +15,7 @@ type Props<Value> = Choice<Value> & {
   onClose: () => void;
 };
 
-/** One choice from a long list, searched by label and detail. */
+/** One choice from a long list, searched by label, detail and keywords. */
 export function PickerSheet<Value>({
   title,
   options,
@@ -26,8 +26,8 @@ export function PickerSheet<Value>({
 }: Props<Value>): ReactNode {
   const [query, setQuery] = useState('');
   const wanted = fold(query.trim());
-  const matches = options.filter(({ label, detail = '' }) =>
-    fold(`${label} ${detail}`).includes(wanted),
+  const matches = options.filter(({ label, detail = '', keywords = '' }) =>
+    fold(`${label} ${detail} ${keywords}`).includes(wanted),
   );
   return (
     <Sheet title={title} onClose={onClose} fullBleed>

@@ -23,7 +23,8 @@ export const fax = {
   number: 'Fax number',
   numberHint: 'Type it with its area code, or paste it.',
   dials: (number: string): string => `Will be sent to ${number}`,
-  doubtful: 'This does not look like a number in that country. Check it before you send.',
+  doubtful:
+    'This does not look like a number in that country. Check the area code, and start a number abroad with +.',
   numberProblems: {
     length: 'Invalid fax number. It needs 7 to 15 digits, counting the country code.',
     extension: 'A fax cannot dial an extension. Use the machine’s direct number.',

@@ -1,4 +1,5 @@
 import names from 'countries-list/minimal/countries.en.min.json';
+import nativeNames from 'countries-list/minimal/countries.native.min.json';
 import {
   getCountries,
   getCountryCallingCode,
@@ -11,10 +12,21 @@ export interface Country {
   label: string;
   /** The calling code, with its plus. */
   detail: string;
+  keywords: string;
 }
 
+const EVERYDAY_NAMES: Partial<Record<CountryCode, string>> = {
+  AE: 'UAE',
+  CZ: 'Czech Republic',
+  GB: 'UK, Great Britain, England, Scotland, Wales, Northern Ireland',
+  NL: 'Holland',
+  TR: 'Turkey',
+  US: 'USA, America',
+};
+
 export function countryOf(value: CountryCode): Country {
-  return { value, label: names[value], detail: `+${getCountryCallingCode(value)}` };
+  const keywords = `${nativeNames[value]} ${EVERYDAY_NAMES[value] ?? ''}`;
+  return { value, label: names[value], detail: `+${getCountryCallingCode(value)}`, keywords };
 }
 
 /** By name, after the one that is chosen now. */

@@ -3,7 +3,7 @@ import { getCountries, getExampleNumber } from 'libphonenumber-js';
 import examples from 'libphonenumber-js/mobile/examples';
 import { expect, test } from 'vitest';
 
-import { countriesFrom, countryOfRegion } from './countries';
+import { countriesFrom, countryOf, countryOfRegion } from './countries';
 import { readNumber, tidied, withCountry, withText } from './number';
 
 const paste = (text, country) => withText({ text: '', country }, text);
@@ -15,6 +15,10 @@ test.each([
   ['1-202-555-0100', 'US', '+12025550100'],
   ['Fax: (202) 555-0100.', 'US', '+12025550100'],
   ['Fax No. 202.555.0100,\n', 'US', '+12025550100'],
+  ['202-555-0100 (Fax).', 'US', '+12025550100'],
+  ['202•555•0100 F', 'US', '+12025550100'],
+  ['F 202·555\u20600100 |', 'US', '+12025550100'],
+  ['03・1234・5678（FAX）。', 'JP', '+81312345678'],
   ['tel:+1-202-555-0100', 'DE', '+12025550100'],
   ["'+1 202 555 0100", 'US', '+12025550100'],
   ['\u202a+1\u00a0202\u2011555\u20110100\u202c', 'GB', '+12025550100'],
@@ -57,6 +61,7 @@ test.each([
   ['+44 20 7946 0958 x12', /extension/],
   ['202 555 0100,4', /extension/],
   ['1-800-FLOWERS', /digits only/],
+  ['1-800-5550-FAX', /digits only/],
   ['1.20256E+10', /digits only/],
   ['+1 202 555 0100, +1 202 555 0101', /one number/],
 ])('%j is refused with its cause', (text, cause) => {
@@ -96,6 +101,11 @@ test('grouping never changes the number that is dialled', () => {
     }),
     { seed: 8, numRuns: 1000 },
   );
+});
+
+test('a country is also found by its own name and its short one', () => {
+  const words = ['DE', 'GB', 'US'].map((code) => countryOf(code).keywords).join(' ');
+  expect(words).toMatch(/Deutschland.*UK.*USA/);
 });
 
 test('the picker starts on the device’s region and names every country once', () => {

@@ -24,8 +24,8 @@ export interface NumberReading {
   doubtful: boolean;
 }
 
-/** What gets copied along with a number: "Fax:" or "tel:" before it, punctuation after it. */
-const SURROUNDINGS = /^[^\p{Nd}+]*?(?=\(?[\p{Nd}+])|[\s,;"'”’>]+$/gu;
+/** What gets copied along with a number: "Fax:" or "tel:" before it, "(fax)" or a comma after it. */
+const SURROUNDINGS = /^[^\p{Nd}+]*?(?=\(?[\p{Nd}+])|[\s(]+f(ax)?\W*$|[\s,;"'”’>|。、]+$/giu;
 const EXTENSION = /\d\W*(ext\w*|x|#|,)\W*\d{1,5}\W*$/i;
 const STRAY = /[\p{L}*#,;]|\d.*\+/u;
 
