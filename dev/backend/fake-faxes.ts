@@ -1,4 +1,4 @@
-import type { FaxReport } from '@flatleaf/contract/fax';
+import type { FaxReceipt, FaxReport } from '@flatleaf/contract/fax';
 import { assertDiallable, assertSameFax, newJobId } from '@flatleaf/server/faxes/rules';
 import type { FaxService } from '@flatleaf/server/faxes/service';
 import type { PdfWorkers } from '@flatleaf/server/pdf/workers';
@@ -25,6 +25,8 @@ export function createFakeFaxes(switches: FaxSwitches, pdfWorkers: PdfWorkers): 
     return { status: state.kind === 'delivered' ? 'delivered' : 'sending', errorMessage: null };
   }
 
+  const receiptOf = (job: Job): FaxReceipt => ({ serverJobId: job.id, status: report(job).status });
+
   return {
     async accept(submission) {
       const { request, fingerprint, idempotencyKey } = submission;
@@ -37,7 +39,11 @@ export function createFakeFaxes(switches: FaxSwitches, pdfWorkers: PdfWorkers): 
       const job = jobsByKey.get(key) ?? { id, fingerprint, toNumber, acceptedAt: Date.now() };
       assertSameFax(job, submission);
       jobsByKey.set(key, job);
-      return { serverJobId: job.id, status: report(job).status };
+      return receiptOf(job);
+    },
+    findReceipt(installId, idempotencyKey) {
+      const job = jobsByKey.get(`${installId} ${idempotencyKey}`);
+      return Promise.resolve(job && receiptOf(job));
     },
     report(serverJobId) {
       const job = [...jobsByKey.values()].find(({ id }) => id === serverJobId);

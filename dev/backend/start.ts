@@ -25,7 +25,7 @@ export interface Backend {
   close: () => Promise<void>;
 }
 
-/** The language packs and the two fax calls, for `npm run dev` and the tests. */
+/** The language packs and the fax calls, for `npm run dev` and the tests. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
   const { port, host = '127.0.0.1', databaseUrl } = options;
   const log = createLog('error');

@@ -64,6 +64,36 @@ describe.each(['the fake', 'the real server'])('%s', (kind) => {
     expect(await receivedPdf(url, receipt.serverJobId)).toEqual(pdf);
   });
 
+  test('gives a lost receipt only to the install and key that it belongs to', async () => {
+    const installId = randomUUID();
+    const ask = (install, key) =>
+      fetch(`${url}/faxes?installId=${install}`, { headers: { 'Idempotency-Key': key } });
+    const { serverJobId } = await postFax(url, { key: 'lost', fields: { installId } });
+
+    expect(await (await ask(installId, 'lost')).json()).toEqual({ serverJobId, status: 'sending' });
+    const others = [
+      ask(installId, 'other'),
+      ask(randomUUID(), 'lost'),
+      ask(installId, ''),
+      ask('me', 'lost'),
+    ];
+    expect((await Promise.all(others)).map(({ status }) => status)).toEqual([404, 404, 400, 400]);
+  });
+
+  test('answers each of several polls at once with its own job', async () => {
+    await setFaxSwitches(url, { sendingMs: 0 });
+    const sent = await postFax(url);
+    const busy = await postFax(url, { fields: { toNumber: TEST_NUMBERS.busy } });
+    const ids = [busy, sent, sent, busy].map(({ serverJobId }) => serverJobId);
+    const reports = await Promise.all(ids.map((id) => outcomeOf(url, id)));
+    expect(reports.map(({ status }) => status)).toEqual([
+      'failed',
+      'delivered',
+      'delivered',
+      'failed',
+    ]);
+  });
+
   test('moves a job from queued through sending to delivered', async () => {
     await setFaxSwitches(url, { queuedMs: 1e9 });
     const { serverJobId } = await postFax(url);

@@ -53,6 +53,19 @@ test('faxes that arrive together never pass the server’s daily cap', async () 
   expect(await database.query('select id from faxes')).toHaveLength(3);
 });
 
+test('a sender who passes a limit gets nobody else refused', async () => {
+  const { url, database } = await startInstances({ DAILY_PAGES_PER_INSTALL: 3 });
+  const pdfs = [await numberedPdf(2), await numberedPdf(4)];
+  const answers = await Promise.all(
+    Array.from({ length: 20 }, (_, i) => postFax(url, { pdf: pdfs[i % 2] })),
+  );
+
+  expect(answers.map(({ http }) => http)).toEqual(answers.map((_, i) => (i % 2 ? 429 : 200)));
+  expect(await database.query(`select pages from usage where account = 'server'`)).toEqual([
+    { pages: 20 },
+  ]);
+});
+
 test.each([
   ['an object stream that unpacks to 40 MB', () => packed('/ObjStm', '/FlateDecode', bomb)],
   ['such a cross-reference stream', () => packed('/X#52ef', '[/FlateDecode]', bomb)],

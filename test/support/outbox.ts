@@ -12,7 +12,7 @@ export const SAMPLE_REQUEST = {
 };
 export const SAMPLE_PDF = { pieces: [new TextEncoder().encode('%PDF-1.7')], pages: 2, size: 8 };
 
-/** The two calls behind `fetch`, with no sockets or timers, so that a test can move the clock. */
+/** The fax calls behind `fetch`, with no sockets or timers, so that a test can move the clock. */
 export function stubFaxServer() {
   const server = {
     online: true,

@@ -5,7 +5,10 @@ import { toE164 } from './fax-number';
 /** `POST` here to send a fax, and `GET` `/faxes/{serverJobId}` for its status. */
 export const FAXES_PATH = '/faxes';
 
-/** A repeated `POST` with the same key and installId gets the first job back and sends nothing. */
+/**
+ * A repeated `POST` with the same key and installId gets the first job back and sends nothing.
+ * `GET` `/faxes?installId=…` with the key gets that job's receipt, if there is such a job.
+ */
 export const IDEMPOTENCY_HEADER = 'Idempotency-Key';
 
 /** The cover sheet is extra to `pages`. */
@@ -50,6 +53,8 @@ export const faxRequestSchema = z.object({
   senderNumber: coverText('The sender’s number', FAX_LIMITS.senderNumberLength),
 });
 export type FaxRequest = z.infer<typeof faxRequestSchema>;
+
+export const receiptQuerySchema = faxRequestSchema.pick({ installId: true });
 
 export const idempotencyKeySchema = z
   .string()

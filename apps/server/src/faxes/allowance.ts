@@ -1,4 +1,4 @@
-import { and, eq, inArray, lt, sql } from 'drizzle-orm';
+import { lt, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
 
 import type { Database, Transaction } from '../db/database';
@@ -8,15 +8,15 @@ import type { Limits } from '../settings';
 
 const DAY_MS = 86_400_000;
 
-interface Allowance {
+export interface Allowance {
   account: string;
   limit: number;
   /** Begins the sentence that says the limit is reached. */
   holder: string;
 }
-type Used = Pick<typeof usage.$inferSelect, 'account' | 'pages'>[];
+export type Used = Pick<typeof usage.$inferSelect, 'account' | 'pages'>[];
 
-const today = (): string => new Date().toISOString().slice(0, 10);
+export const today = (): string => new Date().toISOString().slice(0, 10);
 
 export function senderAllowances(installId: string, address: string, limits: Limits): Allowance[] {
   return [
@@ -43,27 +43,24 @@ function networkOf(address: string): string {
   return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
 }
 
-export function usedToday(db: Database, allowances: Allowance[]): Promise<Used> {
-  const accounts = allowances.map(({ account }) => account);
-  return db
-    .select()
-    .from(usage)
-    .where(and(eq(usage.day, today()), inArray(usage.account, accounts)));
-}
-
 /** Returns the new totals. Their rows stay locked to the end of a transaction. */
 export function spend(
   db: Database | Transaction,
-  allowances: Allowance[],
-  pages: number,
+  costs: { allowances: Allowance[]; pages: number }[],
 ): Promise<Used> {
   const day = today();
+  const sums = new Map<string, number>();
+  for (const { allowances, pages } of costs) {
+    for (const { account } of allowances) sums.set(account, (sums.get(account) ?? 0) + pages);
+  }
+  // Locked in one order everywhere, or two transactions could each wait for the other.
+  const ordered = [...sums].sort(([a], [b]) => (a < b ? -1 : 1));
   return db
     .insert(usage)
-    .values(allowances.map(({ account }) => ({ day, account, pages })))
+    .values(ordered.map(([account, pages]) => ({ day, account, pages })))
     .onConflictDoUpdate({
       target: [usage.day, usage.account],
-      set: { pages: sql`${usage.pages} + ${pages}` },
+      set: { pages: sql`${usage.pages} + excluded.pages` },
     })
     .returning();
 }

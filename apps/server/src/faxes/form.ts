@@ -1,4 +1,4 @@
-import { createHash, type Hash } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
 import { FAX_LIMITS } from '@flatleaf/contract/fax';
@@ -17,6 +17,7 @@ const UNREADABLE = 'The upload is not a complete multipart form.';
 interface Form {
   fields: Record<string, string>;
   fileDigest: string;
+  size: number;
 }
 
 /** Reads a multipart request, streaming its one file into a new file at `path`. */
@@ -30,7 +31,16 @@ export async function readForm(request: Request, path: string): Promise<Form> {
   const form = openForm(request);
   const fields = new Map<string, string>();
   const hash = createHash('sha256');
+  let size = 0;
   let written: Promise<void> | undefined;
+
+  async function* measured(chunks: AsyncIterable<Buffer>): AsyncIterable<Buffer> {
+    for await (const chunk of chunks) {
+      hash.update(chunk);
+      size += chunk.length;
+      yield chunk;
+    }
+  }
 
   try {
     await new Promise((resolve, reject) => {
@@ -42,7 +52,7 @@ export async function readForm(request: Request, path: string): Promise<Form> {
       form.on('file', (_name, file) => {
         file.on('limit', () => reject(new Refusal('too-large', TOO_LARGE)));
         file.on('error', () => refuse(UNREADABLE));
-        written = writeFile(path, hashed(file, hash), { flag: 'wx', mode: 0o600 });
+        written = writeFile(path, measured(file), { flag: 'wx', mode: 0o600 });
         written.catch(reject);
       });
       form.on('filesLimit', () => refuse('Attach only one PDF.'));
@@ -62,7 +72,7 @@ export async function readForm(request: Request, path: string): Promise<Form> {
 
   if (!written) throw new Refusal('invalid-request', 'Attach the PDF to fax.');
   await written;
-  return { fields: Object.fromEntries(fields), fileDigest: hash.digest('hex') };
+  return { fields: Object.fromEntries(fields), fileDigest: hash.digest('hex'), size };
 }
 
 function openForm({ headers }: Request): busboy.Busboy {
@@ -70,12 +80,5 @@ function openForm({ headers }: Request): busboy.Busboy {
     return busboy({ headers, limits: LIMITS });
   } catch {
     throw new Refusal('invalid-request', UNREADABLE);
-  }
-}
-
-async function* hashed(chunks: AsyncIterable<Buffer>, hash: Hash): AsyncIterable<Buffer> {
-  for await (const chunk of chunks) {
-    hash.update(chunk);
-    yield chunk;
   }
 }

@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
-import { eq, lt, sql } from 'drizzle-orm';
+import { lt, sql } from 'drizzle-orm';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { Logger } from 'pino';
 
@@ -11,11 +11,13 @@ import type { PdfWorkers } from '../pdf/workers';
 import type { Limits } from '../settings';
 import { acceptFax } from './accept';
 import { forgetPastUsage } from './allowance';
+import { createLookups } from './lookups';
 import { startQueue } from './queue';
 import { createRelay } from './relay';
 import { isJobId } from './rules';
 import { sweepScratchFiles } from './scratch-file';
 import type { FaxService } from './service';
+import { createStore } from './store';
 
 const SWEEP_EVERY_MS = 15 * 60_000;
 
@@ -45,15 +47,14 @@ export async function openFaxService(parts: FaxServiceParts): Promise<FaxService
   await trySweep();
   const sweeper = setInterval(() => void trySweep(), SWEEP_EVERY_MS);
 
-  const reportQuery = db
-    .select({ status: faxes.status, errorMessage: faxes.errorMessage })
-    .from(faxes)
-    .where(eq(faxes.id, sql.placeholder('id')))
-    .prepare('fax_report');
+  const lookups = createLookups(db);
+  const store = createStore(db, queue);
 
   return {
-    accept: (submission) => acceptFax({ db, queue, pdfWorkers, limits }, submission),
-    report: async (id) => (isJobId(id) ? (await reportQuery.execute({ id }))[0] : undefined),
+    accept: (submission) => acceptFax({ db, lookups, store, pdfWorkers, limits }, submission),
+    findReceipt: async (installId, idempotencyKey) =>
+      (await lookups.byKey({ installId, idempotencyKey }))?.receipt,
+    report: async (id) => (isJobId(id) ? lookups.report(id) : undefined),
     async checkHealth() {
       await db.execute(sql`select 1`);
     },

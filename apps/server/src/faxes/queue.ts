@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import PgBoss from 'pg-boss';
@@ -14,13 +15,19 @@ const LEASE_SECONDS = 30;
 type Step = (faxId: string) => Promise<'again' | 'done'>;
 
 export interface FaxQueue {
-  add(tx: Transaction, faxId: string): Promise<void>;
+  add(tx: Transaction, faxIds: string[]): Promise<void>;
   /** Waits for the steps under way. */
   stop(): Promise<void>;
 }
 
 function through({ $client }: Database | Transaction): { db: PgBoss.Db } {
-  return { db: { executeSql: (text, values) => $client.query(text, values) } };
+  return {
+    db: {
+      // A name has the statement planned once. One without values may be several, and can have none.
+      executeSql: (text, values?: unknown[]) =>
+        $client.query({ text, values, name: values?.length ? hash('sha1', text) : undefined }),
+    },
+  };
 }
 
 /** Runs `step` for each fax, on any instance, every `pollSeconds` until it is done. */
@@ -63,8 +70,9 @@ export async function startQueue(
   });
 
   return {
-    async add(tx, faxId) {
-      await boss.send(QUEUE, { faxId }, through(tx));
+    async add(tx, faxIds) {
+      const steps = faxIds.map((faxId) => ({ name: QUEUE, data: { faxId } }));
+      await boss.insert(steps, through(tx));
     },
     async stop() {
       isStopping = true;

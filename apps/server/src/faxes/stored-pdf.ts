@@ -1,17 +1,24 @@
-import { createReadStream } from 'node:fs';
-
 import { and, eq } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../db/database';
 import { faxChunks } from '../db/schema';
+import { CHUNK_BYTES } from '../pdf/task';
+import type { PreparedPdf } from '../pdf/workers';
 
-const CHUNK_BYTES = 256 * 1024;
-
-export async function storePdf(tx: Transaction, faxId: string, path: string): Promise<void> {
-  let position = 0;
-  for await (const bytes of createReadStream(path, { highWaterMark: CHUNK_BYTES })) {
-    await tx.insert(faxChunks).values({ faxId, position: position++, bytes: bytes as Buffer });
+export async function storePdfs(
+  tx: Transaction,
+  pdfs: (PreparedPdf & { id: string })[],
+): Promise<void> {
+  const rows: (typeof faxChunks.$inferInsert)[] = [];
+  for (const { id, chunks } of pdfs) {
+    let position = 0;
+    for await (const bytes of chunks()) {
+      const held = rows.reduce((sum, row) => sum + row.bytes.length, 0);
+      if (held >= CHUNK_BYTES) await tx.insert(faxChunks).values(rows.splice(0));
+      rows.push({ faxId: id, position: position++, bytes });
+    }
   }
+  await tx.insert(faxChunks).values(rows);
 }
 
 export async function* readStoredPdf(db: Database, faxId: string): AsyncIterable<Buffer> {

@@ -77,12 +77,13 @@ function visibleBox(page: PDFPage): Box {
 
 /** The clip keeps what the sender had cropped away from showing in the new margins. */
 function scaleContent({ node, doc: { context } }: PDFPage, box: Box, scale: number): void {
-  const opening = context.contentStream([
+  const operators = [
     scaleBy(scale, scale),
     rectangle(box.x, box.y, box.width, box.height),
     clip(),
     endPath(),
-  ]);
+  ];
+  const opening = context.stream(`${operators.join('\n')}\n`);
   const contents = node.Contents();
   const streams = contents instanceof PDFArray ? contents.asArray() : [node.get(PDFName.Contents)];
   if (contents) node.set(PDFName.Contents, context.obj([context.register(opening), ...streams]));

@@ -63,6 +63,8 @@ export async function openUpload(bytes: Buffer): Promise<PDFDocument> {
     parseSpeed: ParseSpeeds.Fastest,
     updateMetadata: false,
   });
+  // Saving would unpack this stream with no limit, and a fax has no use for it.
+  pdf.catalog.delete(PDFName.of('Metadata'));
   const pages = pdf.getPageCount();
   if (pages > FAX_LIMITS.pages) {
     const message = `A fax can have at most ${FAX_LIMITS.pages} pages. This one has ${pages}.`;

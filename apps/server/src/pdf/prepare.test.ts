@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { numberedPdf } from '../../../../test/support/fax-calls';
 import { isDark, openPdf, shareOf } from '../../../../test/support/pdf';
 import { SENTENCES } from '../../../../test/support/pdf-samples';
+import { openUpload } from './open';
 import { preparePdf } from './prepare';
 
 const isInk = (...channels) => Math.min(...channels) < 200;
@@ -17,6 +18,13 @@ async function prepared(upload, request = {}) {
   });
   return (await openPdf(bytes, { longEdge: 421 })).pages;
 }
+
+test('metadata, which may unpack to any size, is dropped unread', async () => {
+  const pdf = await PDFDocument.load(await numberedPdf(1));
+  pdf.catalog.set(PDFName.of('Metadata'), pdf.context.register(pdf.context.flateStream('<xmp/>')));
+  const opened = await openUpload(Buffer.from(await pdf.save()));
+  expect(opened.catalog.has(PDFName.of('Metadata'))).toBe(false);
+});
 
 describe('fitting', () => {
   test.each(

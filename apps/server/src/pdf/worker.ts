@@ -1,14 +1,16 @@
 // The entry of the child processes that workers.ts starts.
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { getHeapStatistics } from 'node:v8';
 
 import { Refusal } from '../refusal';
 import { preparePdf } from './prepare';
-import type { PdfOutcome, PdfReply, PdfTask } from './task';
+import { CHUNK_BYTES, type PdfOutcome, type PdfReply, type PdfTask } from './task';
 
 async function run({ path, request }: PdfTask): Promise<PdfOutcome> {
   try {
-    const { bytes, pages } = await preparePdf(await readFile(path), request);
-    await writeFile(path, bytes, { mode: 0o600 });
+    const { bytes, pages } = await preparePdf(readFileSync(path), request);
+    if (bytes.length <= CHUNK_BYTES) return { pages, bytes: Buffer.from(bytes) };
+    writeFileSync(path, bytes, { mode: 0o600 });
     return { pages };
   } catch (error) {
     if (error instanceof Refusal) return { code: error.code, message: error.message };
@@ -18,6 +20,7 @@ async function run({ path, request }: PdfTask): Promise<PdfOutcome> {
 
 process.on('message', (task: PdfTask) => {
   void run(task).then((outcome) => {
-    process.send?.({ outcome, heapBytes: process.memoryUsage().heapUsed } satisfies PdfReply);
+    const heapBytes = getHeapStatistics().used_heap_size;
+    process.send?.({ outcome, heapBytes } satisfies PdfReply);
   });
 });

@@ -1,11 +1,10 @@
 import { fork, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
-import { stat } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
 
 import pLimit from 'p-limit';
 
 import { Refusal } from '../refusal';
-import { tooComplex, type PdfReply, type PdfTask } from './task';
+import { CHUNK_BYTES, tooComplex, type PdfReply, type PdfTask } from './task';
 
 const WORKERS = 2;
 const HEAP_FLAGS = ['--max-old-space-size=72', '--max-semi-space-size=2'];
@@ -15,9 +14,16 @@ const LARGE_FILE_BYTES = 4_000_000;
 /** pdf-lib keeps every name that it has read, so a worker is replaced as its heap fills. */
 const WORN_HEAP_BYTES = 50_000_000;
 
+export interface PreparedPdf {
+  pages: number;
+  /** It is one piece, which is in memory. */
+  isSmall: boolean;
+  chunks: () => Iterable<Buffer> | AsyncIterable<Buffer>;
+}
+
 export interface PdfWorkers {
-  /** Rewrites the upload as it will go to the line and returns its pages, or throws a `Refusal`. */
-  prepare(task: PdfTask): Promise<number>;
+  /** Gives the upload as it will go to the line, or throws a `Refusal`. May overwrite its file. */
+  prepare(task: PdfTask & { size: number }): Promise<PreparedPdf>;
   close(): void;
 }
 
@@ -33,25 +39,35 @@ export function createPdfWorkers(entry: URL): PdfWorkers {
 
   function start(): ChildProcess {
     // What pdf-lib prints may quote the document.
-    const worker = fork(entry, { execArgv: HEAP_FLAGS, stdio: 'ignore' });
+    const worker = fork(entry, {
+      execArgv: HEAP_FLAGS,
+      stdio: 'ignore',
+      serialization: 'advanced',
+    });
     return worker.once('exit', () => idle.delete(worker));
   }
 
-  async function run(task: PdfTask, isLarge: boolean): Promise<number> {
+  async function run(task: PdfTask, isLarge: boolean): Promise<PreparedPdf> {
     const [worker = start()] = idle;
     idle.delete(worker);
     const { outcome, heapBytes } = await ask(worker, task);
     if (isClosed || isLarge || heapBytes > WORN_HEAP_BYTES) worker.kill();
     else idle.add(worker);
 
-    if ('pages' in outcome) return outcome.pages;
-    throw 'code' in outcome ? new Refusal(outcome.code, outcome.message) : new Error(outcome.fault);
+    if ('code' in outcome) throw new Refusal(outcome.code, outcome.message);
+    if ('fault' in outcome) throw new Error(outcome.fault);
+    const { pages, bytes } = outcome;
+    return {
+      pages,
+      isSmall: bytes !== undefined,
+      chunks: () => (bytes ? [bytes] : createReadStream(task.path, { highWaterMark: CHUNK_BYTES })),
+    };
   }
 
   return {
-    async prepare({ path, request }) {
-      const isLarge = (await stat(path)).size > LARGE_FILE_BYTES;
-      const queue = (): Promise<number> => anyWorker(run, { path, request }, isLarge);
+    prepare({ path, size, request }) {
+      const isLarge = size > LARGE_FILE_BYTES;
+      const queue = (): Promise<PreparedPdf> => anyWorker(run, { path, request }, isLarge);
       return isLarge ? inTurn(queue) : queue();
     },
     close() {
@@ -61,21 +77,18 @@ export function createPdfWorkers(entry: URL): PdfWorkers {
   };
 }
 
-async function ask(worker: ChildProcess, task: PdfTask): Promise<PdfReply> {
-  const settled = new AbortController();
+function ask(worker: ChildProcess, task: PdfTask): Promise<PdfReply> {
   const timeLimit = setTimeout(() => worker.kill('SIGKILL'), TIME_LIMIT_MS);
-  try {
+  return new Promise<PdfReply>((resolve, reject) => {
+    worker.on('message', resolve).on('error', reject);
+    worker.on('close', (code, signal) => {
+      // Node aborts when its heap is full.
+      if (worker.killed || signal === 'SIGABRT') reject(tooComplex());
+      else reject(new Error(`A PDF worker ended with ${String(signal ?? code)}.`));
+    });
     worker.send(task);
-    return await Promise.race([
-      once(worker, 'message', settled).then(([reply]) => reply as PdfReply),
-      once(worker, 'exit', settled).then(([code, signal]) => {
-        // Node aborts when its heap is full.
-        if (worker.killed || signal === 'SIGABRT') throw tooComplex();
-        throw new Error(`A PDF worker ended with ${String(signal ?? code)}.`);
-      }),
-    ]);
-  } finally {
+  }).finally(() => {
     clearTimeout(timeLimit);
-    settled.abort();
-  }
+    for (const event of ['message', 'error', 'close']) worker.removeAllListeners(event);
+  });
 }

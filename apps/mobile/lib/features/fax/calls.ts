@@ -21,6 +21,8 @@ const SLOWEST_BYTES_PER_MS = 10;
 
 export interface FaxCalls {
   upload: (job: Pick<FaxJob, 'id' | 'idempotencyKey'>, form: Bytes) => Promise<Answer<FaxReceipt>>;
+  /** Asks for a receipt that was lost, and sends nothing. */
+  findReceipt: (job: Pick<FaxJob, 'installId' | 'idempotencyKey'>) => Promise<Answer<FaxReceipt>>;
   poll: (serverJobId: string) => Promise<Answer<FaxReport>>;
 }
 
@@ -64,6 +66,10 @@ export function createFaxCalls(serverUrl: string): FaxCalls {
         method: 'POST',
         headers: { 'Content-Type': formTypeOf(id), [IDEMPOTENCY_HEADER]: idempotencyKey },
         body,
+      }),
+    findReceipt: ({ installId, idempotencyKey }) =>
+      call(`${FAXES_PATH}?installId=${encodeURIComponent(installId)}`, faxReceiptSchema, {
+        headers: { [IDEMPOTENCY_HEADER]: idempotencyKey },
       }),
     poll: (serverJobId) =>
       call(`${FAXES_PATH}/${encodeURIComponent(serverJobId)}`, faxReportSchema),

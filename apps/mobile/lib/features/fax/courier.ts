@@ -4,14 +4,17 @@ import type { FaxCalls } from './calls';
 import {
   afterPoll,
   afterUpload,
-  checkedForUpload,
+  givenUp,
   hasEnded,
+  mayUpload,
   POLL_MS,
   postponed,
   uploading,
   withoutParcel,
+  withReceipt,
 } from './job';
 import type { FaxStore } from './store';
+import type { FaxJob } from './types';
 
 export interface CourierParts extends Pick<Device, 'coordinator' | 'cryptography'> {
   calls: FaxCalls;
@@ -29,8 +32,9 @@ export function startCourier(store: FaxStore, parts: CourierParts): () => void {
   let stopped = false;
 
   async function upload(id: string): Promise<unknown> {
-    const before = await store.change(id, checkedForUpload);
-    if (!before || hasEnded(before)) return;
+    const before = await store.find(id);
+    if (!before) return;
+    if (!mayUpload(before)) return giveUp(before);
     if (!(await isOnline())) return store.change(id, postponed);
     const form = await store.openParcel(id);
     if (!form) return store.change(id, withoutParcel);
@@ -38,6 +42,16 @@ export function startCourier(store: FaxStore, parts: CourierParts): () => void {
     if (!(await store.change(id, uploading))) return;
     const answer = await calls.upload(before, form);
     return store.change(id, (job) => afterUpload(job, answer, before.mayArrive));
+  }
+
+  /** An upload whose reply was lost may have been delivered, so the server is asked first. */
+  async function giveUp(before: FaxJob): Promise<unknown> {
+    if (!before.mayArrive) return store.change(before.id, givenUp);
+    if (!(await isOnline())) return store.change(before.id, postponed);
+    const answer = await calls.findReceipt(before);
+    return store.change(before.id, (job) =>
+      answer.kind === 'answered' ? withReceipt(job, answer.body) : givenUp(job),
+    );
   }
 
   async function poll(id: string, serverJobId: string): Promise<unknown> {

@@ -12,7 +12,10 @@ const LONGEST_BACKOFF_MS = 300_000;
 
 const { reasons } = strings.fax;
 
-type Order = Pick<FaxJob, 'id' | 'documentId' | 'toNumber' | 'pages' | 'cover' | 'idempotencyKey'>;
+type Order = Pick<
+  FaxJob,
+  'id' | 'documentId' | 'toNumber' | 'pages' | 'cover' | 'installId' | 'idempotencyKey'
+>;
 
 export const hasEnded = ({ status }: FaxJob): boolean =>
   status === 'delivered' || status === 'failed';
@@ -26,6 +29,8 @@ export const canCancel = (job: FaxJob): boolean => job.status === 'queued' && !j
 export const canRetry = (job: FaxJob): boolean => job.status === 'failed' && job.hasParcel;
 
 const isOverdue = (job: FaxJob): boolean => Date.now() >= job.expiresAt;
+
+export const mayUpload = (job: FaxJob): boolean => job.hasParcel && !isOverdue(job);
 
 export function newJob(order: Order): FaxJob {
   const now = new Date();
@@ -75,8 +80,7 @@ export function withoutParcel(job: FaxJob): FaxJob {
 }
 
 /** Fails a job that must not be uploaded any more. */
-export function checkedForUpload(job: FaxJob): FaxJob {
-  if (job.hasParcel && !isOverdue(job)) return job;
+export function givenUp(job: FaxJob): FaxJob {
   const [unsent, unconfirmed] = job.hasParcel
     ? [reasons.unsent, reasons.unconfirmed]
     : [reasons.pagesGone, reasons.pagesGoneUnconfirmed];
@@ -100,7 +104,10 @@ export function afterUpload(job: FaxJob, answer: Answer<FaxReceipt>, mayArrive: 
   if (answer.kind === 'refused') {
     return moved(job, 'failed', { errorMessage: answer.reason, mayArrive });
   }
-  const { serverJobId, status } = answer.body;
+  return withReceipt(job, answer.body);
+}
+
+export function withReceipt(job: FaxJob, { serverJobId, status }: FaxReceipt): FaxJob {
   // The day starts again, or a fax accepted in its last minute would fail while on the line.
   const accepted = { ...job, serverJobId, expiresAt: Date.now() + millisecondsInDay };
   // A receipt holds no reason, so a failure is asked about at once.

@@ -145,15 +145,28 @@ test('an unsent fax fails after 24 h and waits for Retry', async () => {
   ]);
 });
 
-test('a fax delivered while the app was closed for days shows as delivered', async () => {
+test('a fax that never reached the server is not sent by the last question after 24 h', async () => {
+  server.fault = 'down';
   await send();
-  server.end('delivered');
-  server.online = false;
-  await restart(72 * HOUR);
-  server.online = true;
-  await pass(30_000);
-  expect((await job()).status).toBe('delivered');
+  server.fault = null;
+  await restart(24 * HOUR);
+  expect([(await job()).status, server.faxes]).toEqual(['failed', []]);
 });
+
+test.each(['lost', null])(
+  'a fax delivered while the app was closed for days shows as delivered (upload reply: %s)',
+  async (fault) => {
+    server.fault = fault;
+    await send();
+    server.fault = null;
+    server.end('delivered');
+    server.online = false;
+    await restart(72 * HOUR);
+    server.online = true;
+    await pass(30_000);
+    expect((await job()).status).toBe('delivered');
+  },
+);
 
 test.each(['lost', null])(
   'after 24 h of silence Retry finds the delivery (upload reply: %s)',

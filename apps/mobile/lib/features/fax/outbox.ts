@@ -42,6 +42,7 @@ export function createOutbox(parts: StoreParts): Outbox {
     async send(documentId, request, { pages, pieces }) {
       const job = newJob({
         id: cryptography.uuid(),
+        installId: request.installId,
         idempotencyKey: cryptography.uuid(),
         documentId,
         toNumber: request.toNumber,

@@ -15,6 +15,7 @@ export const faxJobSchema = z.object({
   createdAt: z.iso.datetime(),
   /** When the status last changed. */
   updatedAt: z.iso.datetime(),
+  installId: z.string(),
   /** The server sends one fax for each key, however often it is uploaded. */
   idempotencyKey: z.string(),
   /** An upload has started, and the server has not said that it came to nothing. */
