@@ -1,6 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { readLibrary } from '../support/browser-storage';
+import { chooseFiles } from '../support/choose-file';
+import { downloadsOf } from '../support/export-sheet';
 import { button, expect } from './fixtures';
 
 type Point = { x: number; y: number };
@@ -16,6 +18,11 @@ export async function expectCards(page: Page, titles: string[]) {
   await expect.poll(names).toEqual(titles);
 }
 
+export async function select(page: Page, titles: string[]) {
+  await button(page, 'Select').click();
+  for (const title of titles) await card(page, title, 'checkbox').click();
+}
+
 export async function goTo(page: Page, destination: string) {
   await button(page, 'Open menu').click();
   await button(page.getByRole('navigation'), destination).click();
@@ -25,6 +32,20 @@ export async function goTo(page: Page, destination: string) {
 export async function answer(page: Page, text: string, action: string) {
   await page.getByRole('dialog').getByRole('textbox').fill(text);
   await button(page.getByRole('dialog'), action).click();
+}
+
+export async function downloadArchive(page: Page) {
+  const [{ name, bytes }] = await downloadsOf(page, 1, () => button(page, 'Create backup').click());
+  expect(name).toMatch(/^Flatleaf backup [\d-]{10}\.zip$/);
+  return bytes;
+}
+
+export function restore(page: Page, buffer: Buffer) {
+  return chooseFiles(page, 'Restore from a backup', {
+    name: 'backup.zip',
+    mimeType: 'application/zip',
+    buffer,
+  });
 }
 
 export async function storedPages(page: Page, id: string) {

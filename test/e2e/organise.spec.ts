@@ -1,15 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { readLibrary, seed } from '../support/browser-storage';
 import { addDocument } from '../support/documents';
 import { downloadsOf } from '../support/export-sheet';
 import { button, expect, test } from './fixtures';
-import { answer, card, expectCards, storedPages } from './library-steps';
-
-async function select(page: Page, titles: string[]) {
-  await button(page, 'Select').click();
-  for (const title of titles) await card(page, title, 'checkbox').click();
-}
+import { answer, card, expectCards, select, storedPages } from './library-steps';
 
 test('several documents move into a folder, which can be renamed and removed', async ({ page }) => {
   await seed(page, async (library) => {
