@@ -7,7 +7,7 @@ import { Refusal } from '../refusal';
 import { CHUNK_BYTES, tooComplex, type PdfReply, type PdfTask } from './task';
 
 const WORKERS = 2;
-const HEAP_FLAGS = ['--max-old-space-size=72', '--max-semi-space-size=2'];
+const HEAP_FLAGS = ['--max-old-space-size=72', '--max-semi-space-size=2', '--single-threaded-gc'];
 const TIME_LIMIT_MS = 20_000;
 /** Files above this take turns, so that one worker is always there for ordinary faxes. */
 const LARGE_FILE_BYTES = 4_000_000;
