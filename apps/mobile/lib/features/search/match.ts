@@ -12,6 +12,8 @@ const THOUSANDS_MARK = /[.,](?=\d{3}(?!\d))/g;
 /** In an amount or a date, these and the slash count as one. */
 const NUMBER_MARK = /[.,]/g;
 
+const DATE = /\b(\d{1,4})[-./](\d\d?)[-./](\d\d|\d{4})\b(?![-./]\d)/g;
+
 /** Keeps the words apart while a page is folded in one call, which on Hermes is far quicker. */
 const BETWEEN_WORDS = '\ue000';
 
@@ -37,12 +39,18 @@ export function phraseOf(terms: string[]): string {
 /** Each word as it is searched, with the gap after it. Joined, they are the page's searchable text. */
 export function piecesOf(words: Word[]): string[] {
   const marked = words.map((word) => word.text.replaceAll(BETWEEN_WORDS, '') + gapAfter(word));
-  return searchable(marked.join(BETWEEN_WORDS)).replace(DIGIT_GAP, '').split(BETWEEN_WORDS);
+  // A date is held in both the forms that typing it can give: 29/12/2027 and 29122027.
+  const text = marked.join(BETWEEN_WORDS).replace(DATE, '$1/$2/$3\n$1$2$3');
+  return searchable(text).replace(DIGIT_GAP, '').split(BETWEEN_WORDS);
 }
+
+/** The pages on screen are matched again at each key. */
+const knownPieces = new WeakMap<Word[], string[]>();
 
 /** The words that hold the terms as a phrase or, on a page without the phrase, any of the terms. */
 export function matchingWords(words: Word[], terms: string[]): Word[] {
-  const pieces = piecesOf(words);
+  const pieces = knownPieces.get(words) ?? piecesOf(words);
+  knownPieces.set(words, pieces);
   const text = pieces.join('');
   const phrase = phraseOf(terms);
   const matched = new Uint8Array(text.length);

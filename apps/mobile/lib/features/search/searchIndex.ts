@@ -4,7 +4,10 @@ import type { DocumentSummary } from '../documents/summary';
 import { hasSearchableText, indexedPages, type IndexedPage } from './indexFile';
 import { phraseOf, searchable } from './match';
 
+/** More would keep the snippets and pictures of the first hits waiting for the disk. */
 const LOADED_AT_ONCE = 50;
+
+const NO_PAGES: IndexedPage[] = [];
 
 export interface Hit {
   summary: DocumentSummary;
@@ -16,12 +19,15 @@ interface Entry {
   pages: IndexedPage[];
   /** A term that no page has. Typing on cannot make it match, so its pages need no second look. */
   lacks?: string;
+  /** The term that was last found, so that it is not looked for at each key and each batch. */
+  has?: string;
 }
 
 function holds(entry: Entry, term: string): boolean {
   if (entry.lacks !== undefined && term.includes(entry.lacks)) return false;
+  if (entry.has?.includes(term)) return true;
   const found = entry.pages.some(({ text }) => text.includes(term));
-  if (!found) entry.lacks = term;
+  entry[found ? 'has' : 'lacks'] = term;
   return found;
 }
 
@@ -64,7 +70,7 @@ export class SearchIndex {
       const entry = summary.locked ? undefined : this.entries.get(summary.id);
       const rest = terms.filter((term) => !title.includes(term));
       if (rest.every((term) => entry && holds(entry, term))) {
-        (rest.length === 0 ? byTitle : byText).push({ summary, pages: entry?.pages ?? [] });
+        (rest.length === 0 ? byTitle : byText).push({ summary, pages: entry?.pages ?? NO_PAGES });
       }
     }
     return byTitle.concat(byText);

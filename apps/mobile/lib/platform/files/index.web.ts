@@ -1,5 +1,5 @@
 import type { Bytes } from '@flatleaf/engine/model/bytes';
-import { openDB, type DBSchema } from 'idb';
+import { openDB, type DBSchema, type IDBPDatabase, type IDBPObjectStore } from 'idb';
 
 import { StorageFullError, type FileStore } from './types';
 
@@ -25,9 +25,17 @@ function directlyIn(folder: string): IDBKeyRange {
   return IDBKeyRange.bound([folder], [folder, []]);
 }
 
+let reading: IDBPObjectStore<Schema, ['files'], 'files'> | undefined;
+
+/** Reads that begin together share a transaction, since starting one costs more than a small read. */
+function sharedRead(opened: IDBPDatabase<Schema>): NonNullable<typeof reading> {
+  if (!reading) queueMicrotask(() => (reading = undefined));
+  return (reading ??= opened.transaction('files').store);
+}
+
 export const files: FileStore = {
   async read(path) {
-    const bytes = await (await database).get('files', keyOf(path));
+    const bytes = await sharedRead(await database).get(keyOf(path));
     if (!bytes) throw new Error(`There is no file ${path}.`);
     return bytes;
   },
@@ -50,7 +58,7 @@ export const files: FileStore = {
     if (failures.length > 0) throw failures[0];
   },
   async list(folder) {
-    const keys = await (await database).getAllKeys('files', directlyIn(folder));
+    const keys = await sharedRead(await database).getAllKeys(directlyIn(folder));
     return keys.map(([, name]) => name);
   },
   async remove(path) {
