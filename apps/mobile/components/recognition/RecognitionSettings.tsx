@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { usePreferences } from '../../context/PreferencesContext';
-import { useInstalledPacks } from '../../hooks/usePacks';
+import { useDeviceLanguage, useInstalledPacks } from '../../hooks/usePacks';
 import { usePreferenceChange } from '../../hooks/usePreferenceChange';
 import { usePremium } from '../../hooks/usePremium';
 import { languageOf } from '../../lib/features/recognition/language';
@@ -24,7 +24,9 @@ export function RecognitionSettings(): ReactNode {
   const { autoRecognise } = usePreferences();
   const change = usePreferenceChange();
   const { premium } = usePremium();
-  const names = useInstalledPacks().map((code) => languageOf(code).name);
+  const language = useDeviceLanguage();
+  const installed = useInstalledPacks();
+  const names = installed.map((code) => languageOf(code).name);
   return (
     <SettingsGroup label={words.settings}>
       <SettingsRow
@@ -37,6 +39,9 @@ export function RecognitionSettings(): ReactNode {
       {premium ? (
         <SwitchRow
           {...auto}
+          detail={
+            installed.includes(language) ? auto.detail : words.autoWaits(languageOf(language).name)
+          }
           value={autoRecognise}
           onChange={(on) => change({ autoRecognise: on })}
         />

@@ -42,6 +42,7 @@ export function TextActions({ recognition }: Props): ReactNode {
     );
   }
 
+  const startIcon = error ? 'refresh' : 'text-recognition';
   const sending = { tone: 'text', variant: 'outline', style: styles.half } as const;
   return (
     <>
@@ -56,7 +57,7 @@ export function TextActions({ recognition }: Props): ReactNode {
       {plan && (
         <Button
           tone="text"
-          icon={plan.counted || recognitionsLeft > 0 ? 'text-recognition' : 'crown'}
+          icon={plan.counted || recognitionsLeft > 0 ? startIcon : 'crown'}
           label={
             error
               ? strings.common.retry

@@ -24,6 +24,8 @@ export function ProgressBar({ label, progress, tone = 'brand', height = 6 }: Pro
       aria-valuenow={progress && Math.round(progress * 100)}
     >
       <Bar
+        // The same bar would slide its moving piece back across before showing any progress.
+        key={String(progress === undefined)}
         progress={progress}
         indeterminate={progress === undefined}
         width={null}

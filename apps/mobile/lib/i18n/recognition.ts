@@ -44,6 +44,7 @@ export const recognition = {
   settings: 'Text recognition',
   auto: 'Read new pages',
   autoDetail: 'Automatically, so that search finds everything',
+  autoWaits: (language: string): string => `Starts once ${language} is downloaded`,
   searching: (results: string): string => `${results} so far…`,
   packs: {
     title: 'Languages',
