@@ -1,6 +1,7 @@
 import type { FileStore } from '../../platform/files/types';
 import type { KeyValueStore } from '../../platform/keyValue';
 import { logFault } from '../../platform/log';
+import { inBatches } from '../library/inBatches';
 import { parseJson } from '../storage/json';
 import { revisionNumbers } from '../storage/revisions';
 import { DERIVED, folderOf, type Shelf } from './shelf';
@@ -9,8 +10,7 @@ import { summarise, summarySchema, type DocumentSummary } from './summary';
 /** An edit rewrites one shard, and each stays far below Android's limit for one value. */
 const SHARDS = 16;
 
-/** The check of every folder pauses after this many, to leave the thread to the screen. */
-const CHECKED_AT_ONCE = 20;
+/** The check of every folder pauses after each batch, to leave the thread to the screen. */
 const PAUSE_MS = 20;
 
 export interface Listing {
@@ -52,7 +52,7 @@ export class Catalogue {
   async verify(onRepair: (id: string) => void): Promise<void> {
     const { documents } = await this.list();
     documents.sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
-    for (const [index, { id, revision, fileCount }] of documents.entries()) {
+    await inBatches(documents, async ({ id, revision, fileCount }) => {
       const names = (await this.files.list(folderOf(id))).filter(
         (name) => !name.startsWith(DERIVED),
       );
@@ -61,8 +61,8 @@ export class Catalogue {
         await this.update(id);
         onRepair(id);
       }
-      if ((index + 1) % CHECKED_AT_ONCE === 0) await new Promise((go) => setTimeout(go, PAUSE_MS));
-    }
+      await new Promise((go) => setTimeout(go, PAUSE_MS));
+    });
     // Last, because this waits for a document that another tab is still making.
     for (const id of await this.shelf.ids()) {
       if (!this.summaries.has(id) && !this.unreadable.has(id)) await this.shelf.tidy(id);
@@ -91,9 +91,7 @@ export class Catalogue {
   }
 
   private async reread(ids: string[]): Promise<void> {
-    for (let start = 0; start < ids.length; start += CHECKED_AT_ONCE) {
-      await Promise.all(ids.slice(start, start + CHECKED_AT_ONCE).map((id) => this.summarise(id)));
-    }
+    await inBatches(ids, (id) => this.summarise(id));
     for (const shard of new Set(ids.map(shardOf))) {
       const members = [...this.summaries.values()].filter(({ id }) => shardOf(id) === shard);
       await this.keyValue.setItem(shardKey(shard), JSON.stringify(members)).catch(logFault);

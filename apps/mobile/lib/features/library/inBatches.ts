@@ -1,6 +1,6 @@
 const AT_ONCE = 25;
 
-/** Changes many documents side by side, so that the Library is not drawn again after each one. */
+/** Works on many documents side by side, so that they share trips to the disk and redraws. */
 export async function inBatches<Item>(
   items: Item[],
   change: (item: Item) => Promise<void>,
