@@ -60,6 +60,15 @@ test.each([0.03, -0.03])('poppler reads two columns of slope %d in order', async
   ).toEqual([...left, ...right]);
 });
 
+test('poppler keeps apart the close words of a slanting heading', async () => {
+  const words = ['Terms', 'of', 'lease'].map((text, i) => {
+    const box = { x: 0.1 + 0.204 * i, y: 0.1 + 0.015 * i, w: 0.2, h: 0.04 };
+    return { text, box, turn: 0, after: i < 2 ? ' ' : '\n' };
+  });
+  const path = await save({}, [{ ...pages[0], words }]);
+  expect(String(run('pdftotext', path, '-')).trim()).toBe('Terms of lease');
+});
+
 test.each(['abcd1', 'crème brûlée', 'пароль'])('qpdf needs the password %s', async (password) => {
   const path = await save({ password, title: 'Tax return' });
   expect(() => run('qpdf', '--check', path)).toThrow('invalid password');

@@ -19,6 +19,9 @@ import { tidy, toPdfSpace } from './space';
 
 export const FONT_KEY = 'Words';
 
+/** Poppler joins words that are closer than this share of the font's size, space or no space. */
+const LEAST_GAP = 0.16;
+
 function splitIntoLines(words: Word[]): Word[][] {
   const lines: Word[][] = [];
   words.forEach((word, i) => {
@@ -44,6 +47,7 @@ function drawLine(line: Word[], rotation: Rotation, layout: PageLayout): PDFOper
   const band = boundingBox(boxes.flatMap(boxCorners));
   const height = Math.min(band.h, 2 * Math.max(...boxes.map(({ h }) => h)));
   const size = tidy(distance(place(0, 0), place(0, height)));
+  const leastGap = (LEAST_GAP * size) / distance(place(0, 0), place(1, 0));
   let top = band.y;
 
   const drawn = line.flatMap(({ text, after }, i) => {
@@ -52,10 +56,12 @@ function drawLine(line: Word[], rotation: Rotation, layout: PageLayout): PDFOper
     const baseline = top + height * GLYPH.ascent;
     const start = place(x, baseline);
     let end = place(x + w, baseline);
-    // Readers would take a gap inside Japanese or Chinese for a space.
-    if (after === '' && i + 1 < line.length && boxes[i + 1].x > x) {
-      const next = place(boxes[i + 1].x, baseline);
-      if (distance(end, next) < 2 * size) end = next;
+    if (i + 1 < line.length && boxes[i + 1].x > x) {
+      const room = boxes[i + 1].x - x;
+      const next = place(x + room, baseline);
+      if (after === ' ') end = place(x + clamp(room - leastGap, w / 2, w), baseline);
+      // Readers would take a gap inside Japanese or Chinese for a space.
+      else if (distance(end, next) < 2 * size) end = next;
     }
     const length = distance(start, end);
     if (length === 0 || size === 0) return [];
