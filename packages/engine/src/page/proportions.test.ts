@@ -61,8 +61,10 @@ test.each([16, 52])('a tilt about both axes reveals a %i mm lens', (lens) => {
   expect(errorOf(0.9, 35, 0.7, lens)).toBeLessThan(0.01);
 });
 
-test('a tilted A4 sheet comes out exactly A4', () => {
-  expect(errorOf(SHAPES.A4, 25, 0, 24)).toBeCloseTo(0, 9);
+test.each([24, 26, 28])('standard shapes come out exact at 40° through a %i mm lens', (lens) => {
+  for (const ratio of [SHAPES.A4, SHAPES.Letter, SHAPES['an ID card']]) {
+    for (const axis of [0, Math.PI / 2]) expect(errorOf(ratio, 40, axis, lens)).toBeCloseTo(0, 9);
+  }
 });
 
 test('a full frame keeps its size, however near a standard shape', () => {

@@ -19,8 +19,8 @@ export const USUAL_FOCAL_LENGTH = 0.76;
 const LENS_SPREAD = 0.1;
 /** How far corners stray from the truth, in long edges of the picture. */
 const CORNER_SPREAD = 0.001;
-/** Lenses whose costs differ by less than this cannot be told apart. */
-const AS_LIKELY = 0.7;
+/** Most pages have a standard shape, so a lens that gives one may cost this much more. */
+const STANDARD_CREDIT = 1.4;
 
 /** The cosine of the angle between the page's sides, and their ratio, if the lens was this one. */
 export function shapeSeen(
@@ -50,7 +50,7 @@ function skewSpread(outline: Quad): number {
 /**
  * Width over height of the rectangle that looks like this outline, measured from the picture's
  * centre. The lens is the one that best squares its corners. A tilt about one axis squares them
- * under any lens, and then the usual one wins.
+ * under any lens, and then the most usual one that gives a standard shape wins.
  */
 function trueRatio(outline: Quad): number {
   const view = squareToQuad(outline);
@@ -64,7 +64,7 @@ function trueRatio(outline: Quad): number {
   // With no perspective at all it is a scan or a plain crop, whose shape is exact already.
   if (Math.hypot(view[6], view[7]) < 1e-9) return best.ratio;
   const standards = guesses
-    .filter(({ cost }) => cost < best.cost + AS_LIKELY)
+    .filter(({ cost }) => cost < best.cost + STANDARD_CREDIT)
     .flatMap(({ ratio }) =>
       STANDARD_RATIOS.filter((standard) => Math.abs(ratio / standard - 1) < SNAP),
     );
