@@ -1,4 +1,3 @@
-import { PAPERS } from '@flatleaf/engine/model/pdf';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
@@ -10,7 +9,6 @@ import type { Destination } from '../lib/features/capture/tray';
 import { strings } from '../lib/i18n';
 import { album } from '../lib/platform/album';
 import type { PhotoFile } from '../lib/platform/album/types';
-import { useLocalPaper } from './useLocalPaper';
 import { usePageQueue } from './usePageQueue';
 import { usePremium } from './usePremium';
 
@@ -31,7 +29,7 @@ export function useScanPhotos(): (photos: PhotoFile[]) => void {
 export function useScanSession(destination: Destination): ScanSession {
   const { library, engine } = useServices();
   const { defaultColour } = usePreferences();
-  const parts = { library, engine, album, queue: usePageQueue(), paper: PAPERS[useLocalPaper()] };
+  const parts = { library, engine, album, queue: usePageQueue() };
   const [session] = useState(() => new ScanSession(parts, destination, defaultColour));
   useEffect(
     () => () => {

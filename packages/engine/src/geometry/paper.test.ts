@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { PAPERS } from '../model/pdf';
+import { CARD_SHEET, PAPERS } from '../model/pdf';
 import { layOutPage } from './paper';
 import { turnSize } from './quad';
 
@@ -48,9 +48,15 @@ test('printing shrinks a large page and does not enlarge a small one', () => {
   expect(printed(A5)).toEqual({ x: 31, y: 43.5, w: 148, h: 210 });
 });
 
-test('an ID card laid out for A4 still prints at true size on Letter', () => {
-  const card = { ...scan, physicalSize: PAPERS.a4, back: {} };
-  const { page, picture } = layOutPage(PAPERS.a4, card, { paper: 'letter', layout: 'print' });
-  expect(page).toEqual(PAPERS.letter);
-  expect(picture).toMatchObject({ w: 210, h: 297 });
+test.each(['a4', 'letter'])('an ID card lies whole and at true size on %s', (paper) => {
+  for (const layout of ['fitted', 'print']) {
+    for (const rotation of [0, 90]) {
+      const card = { physicalSize: CARD_SHEET, back: {}, rotation };
+      const { page, picture } = layOutPage(turnSize(CARD_SHEET, rotation), card, { paper, layout });
+      const lying = layout === 'fitted' ? rotation : 0;
+      expect(page).toEqual(turnSize(PAPERS[paper], lying));
+      expect({ width: picture.w, height: picture.h }).toEqual(turnSize(CARD_SHEET, lying));
+      expect(Math.min(picture.x, picture.y)).toBe(0);
+    }
+  }
 });

@@ -37,17 +37,16 @@ export function layOutPage(
   const trueSize = physicalSize && turnSize(physicalSize, rotation);
   const turn = shape.width > shape.height ? 270 : 0;
   if (layout === 'fitted') {
-    const page = trueSize ?? fitInside(shape, turnSize(PAPERS[paper], turn));
-    return { page, picture: centre(page, page), turn: 0 };
+    const sheet = turnSize(PAPERS[paper], turn);
+    const size = trueSize ?? fitInside(shape, sheet);
+    // An ID card gets a whole sheet, so that no print dialog scales it to fit.
+    const page = back ? sheet : size;
+    return { page, picture: centre(size, page), turn: 0 };
   }
 
   const page = PAPERS[paper];
   const { top, other } = MARGINS_MM[layout];
   const room = { width: page.width - 2 * other, height: page.height - top - other };
-  // An ID card's sheet gives up some blank margin on other paper, so that the card keeps its size.
-  const size =
-    trueSize && back && layout === 'print'
-      ? trueSize
-      : sizeWithin(turnSize(room, turn), shape, trueSize);
+  const size = sizeWithin(turnSize(room, turn), shape, trueSize);
   return { page, picture: centre(turnSize(size, turn), room, other, top), turn };
 }

@@ -9,6 +9,9 @@ export const PAPERS = {
 } as const satisfies Record<string, Size>;
 export type Paper = keyof typeof PAPERS;
 
+/** What an ID card is laid on: the part that both papers share, so that it loses nothing on either. */
+export const CARD_SHEET: Size = { width: PAPERS.a4.width, height: PAPERS.letter.height };
+
 export interface PdfStyle {
   quality: Quality;
   paper: Paper;

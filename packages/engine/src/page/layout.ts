@@ -1,7 +1,7 @@
 import { boundingBox, boxCorners, mapQuad, turnPoint, turnSize } from '../geometry/quad';
 import { withBitmap } from '../image/codec';
 import { longEdgeOf } from '../image/raster';
-import { PAPERS } from '../model/pdf';
+import { CARD_SHEET } from '../model/pdf';
 import type { Box, Quad, Rotation, Size } from '../model/plane';
 import type { Sheet } from '../model/sheet';
 import { CARD, naturalSize } from './proportions';
@@ -10,7 +10,7 @@ import { CARD, naturalSize } from './proportions';
 export interface Photo {
   bitmap: ImageBitmap;
   corners: Quad;
-  /** Frees the bitmap as soon as it is read, before the page's own pixels take their room. */
+  /** Frees the bitmap as soon as it is read, before the page's canvas takes its room. */
   lastUse?: boolean;
 }
 
@@ -55,7 +55,7 @@ export function withLayout<Result>(
     const photo = { bitmap, corners: front.corners };
     if (!back) return use(layPage(photo));
     return withBitmap(back.image, (reverse) =>
-      use(layCard([photo, { bitmap: reverse, corners: back.corners }], physicalSize ?? PAPERS.a4)),
+      use(layCard([photo, { bitmap: reverse, corners: back.corners }], physicalSize ?? CARD_SHEET)),
     );
   });
 }

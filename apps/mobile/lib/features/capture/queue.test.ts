@@ -1,5 +1,4 @@
 import { boxCorners, FULL_FRAME } from '@flatleaf/engine/geometry/quad';
-import { PAPERS } from '@flatleaf/engine/model/pdf';
 import { expect, test, vi } from 'vitest';
 
 import { bootDevice, usedBytes } from '../../../../../test/support/device';
@@ -39,7 +38,7 @@ function start(
   const library = createLibrary(device);
   const queue = new PageQueue({ ...device, library, engine });
   const album = { read: async ({ size }) => new Uint8Array(size) };
-  const session = new ScanSession({ library, engine, queue, album, paper: PAPERS.a4 }, {}, 'color');
+  const session = new ScanSession({ library, engine, queue, album }, {}, 'color');
   const addPending = (count: number, details = {}) =>
     library.create(details, async (draft) => {
       for (let i = 0; i < count; i++) await appendPage(draft, imageOf(Uint8Array.of(i, i)));

@@ -2,7 +2,8 @@ import { FULL_FRAME } from '@flatleaf/engine/geometry/quad';
 import type { Bytes, EncodedImage } from '@flatleaf/engine/model/bytes';
 import { EngineError } from '@flatleaf/engine/model/failure';
 import { IMPORT_LIMITS } from '@flatleaf/engine/model/intake';
-import type { Quad, Rotation, Size } from '@flatleaf/engine/model/plane';
+import { CARD_SHEET } from '@flatleaf/engine/model/pdf';
+import type { Quad, Rotation } from '@flatleaf/engine/model/plane';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Album, PhotoFile } from '../../platform/album/types';
@@ -45,8 +46,6 @@ interface SessionState {
 interface SessionParts extends Pick<Services, 'library' | 'engine'> {
   queue: PageQueue;
   album: Pick<Album, 'read'>;
-  /** The sheet that an ID card is laid on, in millimetres. */
-  paper: Size;
 }
 
 /** One visit to the camera: takes each shot or imported photo on its way to being a page. */
@@ -135,7 +134,7 @@ export class ScanSession {
           corners: await corners,
           originalPath: await draft.write(original.bytes, original.extension),
         },
-        physicalSize: this.parts.paper,
+        physicalSize: CARD_SHEET,
       });
     };
 
