@@ -3,7 +3,6 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { bundled, type Part } from './part';
 import { archiveParts } from './parts/archive';
 import { browserOnlyParts, intakeParts } from './parts/intake';
-import { pageParts } from './parts/page';
 import { pdfParts } from './parts/pdf';
 import { textParts } from './parts/text';
 import { webViewParts } from './parts/webview';
@@ -12,7 +11,6 @@ const parts: Record<string, Part> = {
   worker: bundled('worker/main.ts', { format: 'iife' }),
   ...archiveParts,
   ...intakeParts,
-  ...pageParts,
   ...pdfParts,
   ...textParts,
 };

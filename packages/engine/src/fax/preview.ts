@@ -1,6 +1,6 @@
 import { layOutPage } from '../geometry/paper';
 import { turnSize } from '../geometry/quad';
-import { blankSurface, encodeSurface, toSurface } from '../image/codec';
+import { blankSurface, encodeSurface, moveToSurface } from '../image/codec';
 import { toColour, unpackBits, withLongEdge } from '../image/raster';
 import type { EncodedImage } from '../model/bytes';
 import type { Paper } from '../model/pdf';
@@ -16,7 +16,7 @@ export async function previewFax(input: {
 }): Promise<EncodedImage> {
   const { sheet, quality, paper, longEdge } = input;
   const rendered = await renderSheet(sheet, { longEdge: QUALITIES[quality].longEdge, fax: true });
-  const { canvas } = 'bits' in rendered ? toSurface(toColour(unpackBits(rendered))) : rendered;
+  const { canvas } = 'bits' in rendered ? moveToSurface(toColour(unpackBits(rendered))) : rendered;
   const { page, picture, turn } = layOutPage(rendered.shape, sheet, { paper, layout: 'fax' });
   const { width, height } = turnSize({ width: picture.w, height: picture.h }, turn);
 

@@ -1,6 +1,7 @@
 import type { Bytes, EncodedImage } from '../model/bytes';
 import type { Size } from '../model/plane';
 import type { ColourRaster } from './raster';
+import { release } from './release';
 
 export type Surface = OffscreenCanvasRenderingContext2D;
 
@@ -42,19 +43,23 @@ export function readPixels(surface: Surface): ColourRaster {
   return surface.getImageData(0, 0, surface.canvas.width, surface.canvas.height);
 }
 
-export function toSurface(raster: ColourRaster): Surface {
+/** The raster is used up. */
+export function moveToSurface(raster: ColourRaster): Surface {
   const surface = createSurface(raster);
   surface.putImageData(new ImageData(raster.data, raster.width), 0, 0);
+  release(raster.data);
   return surface;
 }
 
+/** The surface is used up. */
 export async function encodeSurface(
   { canvas }: Pick<Surface, 'canvas'>,
   extension: EncodedImage['extension'],
   quality?: number,
 ): Promise<EncodedImage> {
   const type = extension === 'png' ? 'image/png' : 'image/jpeg';
+  const { width, height } = canvas;
   const file = await canvas.convertToBlob({ type, quality });
-  const bytes = new Uint8Array(await file.arrayBuffer());
-  return { bytes, extension, width: canvas.width, height: canvas.height };
+  release({ canvas });
+  return { bytes: new Uint8Array(await file.arrayBuffer()), extension, width, height };
 }

@@ -16,6 +16,15 @@ export interface BitRaster extends Size {
   bits: Uint8Array<ArrayBuffer>;
 }
 
+/** A picture that gives its rows one by one, from the top down, and need never be whole. */
+export interface RowSource<Pixels> extends Size {
+  copyRow: (y: number, to: Pixels) => void;
+}
+
+export function inRows({ width, height, data }: GreyRaster): RowSource<Uint8Array> {
+  return { width, height, copyRow: (y, to) => to.set(data.subarray(y * width, (y + 1) * width)) };
+}
+
 export function createGrey({ width, height }: Size): GreyRaster {
   return { width, height, data: new Uint8Array(width * height) };
 }
@@ -30,7 +39,7 @@ export function createBits({ width, height }: Size): BitRaster {
 }
 
 /** Each pixel as one number, with red in its lowest byte. */
-export function pixelsOf({ data }: ColourRaster): Int32Array {
+export function pixelsOf({ data }: ColourRaster): Int32Array<ArrayBuffer> {
   return new Int32Array(data.buffer, data.byteOffset, data.length / 4);
 }
 
@@ -51,6 +60,12 @@ export function toGrey(colour: ColourRaster): GreyRaster {
   const grey = createGrey(colour);
   fillWithGrey(grey.data, pixelsOf(colour));
   return grey;
+}
+
+export function desaturate(colour: ColourRaster): ColourRaster {
+  const pixels = pixelsOf(colour);
+  for (let i = 0; i < pixels.length; i++) pixels[i] = OPAQUE | (luminance(pixels[i]) * 0x010101);
+  return colour;
 }
 
 export function toColour(grey: GreyRaster): ColourRaster {

@@ -3,25 +3,32 @@ import { expect, test } from 'vitest';
 
 import { project, squareToQuad } from '../geometry/homography';
 import { clamp, FULL_FRAME, mapQuad } from '../geometry/quad';
-import { createColour, OPAQUE, pixelsOf, toGrey } from './raster';
+import { createColour, inRows, OPAQUE, pixelsOf, toGrey } from './raster';
 import { warpColour, warpGrey } from './warp';
 
 /** Red is the column and green the row. */
 const source = createColour({ width: 256, height: 256 });
 pixelsOf(source).forEach((_, i, pixels) => (pixels[i] = OPAQUE | i));
-const size = { width: 301, height: 40 };
+const rows = {
+  ...source,
+  copyRow: (y, to) => to.set(pixelsOf(source).subarray(256 * y, 256 * (y + 1))),
+};
+const size = { width: 301, height: 160 };
 
 test('each pixel comes from where squareToQuad says, or from the nearest edge', () => {
   const shifts = fc.array(fc.integer({ min: -30, max: 30 }), { minLength: 8, maxLength: 8 });
   fc.assert(
-    fc.property(shifts, (shift) => {
-      const outline = mapQuad(FULL_FRAME, ({ x, y }, i) => ({
-        x: 256 * x + shift[i],
-        y: 256 * y + shift[i + 4],
+    fc.property(shifts, fc.nat(3), (shift, turns) => {
+      const outline = mapQuad(FULL_FRAME, (_, i) => ({
+        x: 256 * FULL_FRAME[(i + turns) % 4].x + shift[i],
+        y: 256 * FULL_FRAME[(i + turns) % 4].y + shift[i + 4],
       }));
       const map = squareToQuad(outline);
-      const colour = warpColour(source, outline, size);
-      const [grey, expected] = [warpGrey(toGrey(source), outline, size).data, toGrey(colour).data];
+      const colour = warpColour(rows, outline, size);
+      const [grey, expected] = [
+        warpGrey(inRows(toGrey(source)), outline, size).data,
+        toGrey(colour).data,
+      ];
       let worst = 0;
       for (let i = 0; i < grey.length; i++) {
         const { x, y } = project(map, {
@@ -41,7 +48,7 @@ test('each pixel comes from where squareToQuad says, or from the nearest edge', 
 
 test('a full frame at its own size is copied exactly', () => {
   const outline = mapQuad(FULL_FRAME, ({ x, y }) => ({ x: 256 * x, y: 256 * y }));
-  expect(
-    warpColour(source, outline, source).data.every((level, i) => level === source.data[i]),
-  ).toBe(true);
+  expect(warpColour(rows, outline, source).data.every((level, i) => level === source.data[i])).toBe(
+    true,
+  );
 });

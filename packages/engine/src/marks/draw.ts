@@ -1,5 +1,6 @@
 import { BLACK_INK, shapesOf, type Stroke } from '../geometry/marks';
 import { createSurface, type Surface } from '../image/codec';
+import { release } from '../image/release';
 import type { Mark } from '../model/marks';
 import type { Size } from '../model/plane';
 
@@ -23,6 +24,7 @@ function drawHighlights(surface: Surface, strokes: Stroke[]): void {
   surface.globalCompositeOperation = 'multiply';
   surface.drawImage(layer.canvas, 0, 0);
   surface.restore();
+  release(layer);
 }
 
 /**

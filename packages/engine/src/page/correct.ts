@@ -17,11 +17,11 @@ import { removeSlivers } from './slivers';
 const SAFE_SHRINK = 1.25;
 
 /** Reads only the part of the photo that the outline covers, and stretches it over `size`. */
-function straighten<Raster>(
+function straighten<Source, Raster>(
   { bitmap, corners, lastUse }: Photo,
   size: Size,
-  read: (picture: ImageBitmap, part: Box, size: Size) => Raster,
-  warp: (source: Raster, outline: Quad, size: Size) => Raster,
+  read: (picture: ImageBitmap, part: Box, size: Size) => Source,
+  warp: (source: Source, outline: Quad, size: Size) => Raster,
 ): Raster {
   const outline = scaleQuad(corners, bitmap);
   const bounds = boundingBox(outline);
@@ -34,13 +34,13 @@ function straighten<Raster>(
   const shrink = excess > SAFE_SHRINK ? excess : 1;
   // Sampling needs two pixels each way.
   const [width, height] = [w, h].map((side) => Math.max(2, Math.round(side / shrink)));
-  const source = read(bitmap, { x, y, w, h }, { width, height });
-  if (lastUse) bitmap.close();
-  return warp(
-    source,
+  const page = warp(
+    read(bitmap, { x, y, w, h }, { width, height }),
     mapQuad(outline, (p) => ({ x: ((p.x - x) * width) / w, y: ((p.y - y) * height) / h })),
     size,
   );
+  if (lastUse) bitmap.close();
+  return page;
 }
 
 /** A full frame, whichever way it is turned, has no desk around it. */

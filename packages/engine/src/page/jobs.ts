@@ -1,4 +1,4 @@
-import { encodeSurface, toSurface, withBitmap } from '../image/codec';
+import { encodeSurface, moveToSurface, withBitmap } from '../image/codec';
 import { longEdgeOf, toColour, unpackBits, withLongEdge } from '../image/raster';
 import type { Bytes, EncodedImage } from '../model/bytes';
 import type { Mark } from '../model/marks';
@@ -27,8 +27,8 @@ function renderPage({
     // With no greys to soften them, letters need twice the pixels.
     const detail = longEdgeOf(layout.size) * (look === 'bw' ? 2 : 1);
     const limit = longEdge ?? Math.min(Math.round(detail), PAGE_EDGE);
-    const { canvas } = paintPage(forLastUse(layout), look, withLongEdge(layout.size, limit));
-    return screenCopies(canvas, { marks, limit, extension: look === 'bw' ? 'png' : 'jpg' });
+    const page = paintPage(forLastUse(layout), look, withLongEdge(layout.size, limit));
+    return screenCopies(page, marks, look === 'bw' ? 'png' : 'jpg');
   });
 }
 
@@ -54,12 +54,12 @@ function previewPage(input: {
     );
     const { data } = correctColour({ bitmap, corners }, size);
     const pages = looks.map((look) => FILTERS[look]({ ...size, data: data.slice() }));
-    return Promise.all(pages.map((page) => smallCopy(toSurface(page).canvas, { limit: longEdge })));
+    return Promise.all(pages.map((page) => smallCopy(moveToSurface(page).canvas, longEdge)));
   });
 }
 
 function shrinkImage(input: { image: Bytes; longEdge: number }): Promise<EncodedImage> {
-  return withBitmap(input.image, (bitmap) => smallCopy(bitmap, { limit: input.longEdge }));
+  return withBitmap(input.image, (bitmap) => smallCopy(bitmap, input.longEdge));
 }
 
 async function exportJpeg(input: {
@@ -69,7 +69,7 @@ async function exportJpeg(input: {
 }): Promise<EncodedImage> {
   const { longEdge, jpegQuality } = QUALITIES[input.quality];
   const page = await renderSheet(input.sheet, { longEdge, footer: input.footer });
-  const surface = 'bits' in page ? toSurface(toColour(unpackBits(page))) : page;
+  const surface = 'bits' in page ? moveToSurface(toColour(unpackBits(page))) : page;
   return encodeSurface(surface, 'jpg', jpegQuality);
 }
 

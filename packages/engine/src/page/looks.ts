@@ -1,8 +1,9 @@
-import { blankSurface, readPixels, type Surface, toSurface } from '../image/codec';
+import { blankSurface, readPixels, type Surface, moveToSurface } from '../image/codec';
 import {
   type BitRaster,
   type ColourRaster,
   createBits,
+  desaturate,
   type GreyRaster,
   longEdgeOf,
   toColour,
@@ -30,7 +31,7 @@ export const FILTERS: Record<Look, (page: ColourRaster) => ColourRaster> = {
   untouched: (page) => page,
   color: (page) => evenColours(page, { white: 0.98, black: 0.15, gamma: 1.15 }),
   enhanced: enhance,
-  grayscale: (page) => toColour(toGrey(enhance(page))),
+  grayscale: (page) => desaturate(enhance(page)),
   bw: (page) => toColour(unpackBits(binarise(toGrey(page)))),
 };
 
@@ -42,7 +43,7 @@ const CARD_EDGE = 1600;
 
 function paintPhoto(photo: Photo, look: Look, size: Size): Surface {
   const correct = look === 'untouched' ? cropOnly : correctColour;
-  return toSurface(FILTERS[look](correct(photo, size)));
+  return moveToSurface(FILTERS[look](correct(photo, size)));
 }
 
 /** Lays one side on the sheet, with a hairline that shows where a white card ends. */
@@ -79,6 +80,6 @@ export function greyPage(layout: Layout, size: Size): GreyRaster {
 export function blackAndWhitePage(layout: Layout, size: Size): BitRaster {
   if (layout.photos.length === 1) return binarise(greyPage(layout, size));
   const page = createBits(size);
-  stampBits(page, readPixels(paintPage(layout, 'bw', size)), 0);
+  stampBits(page, paintPage(layout, 'bw', size), 0);
   return page;
 }

@@ -1,5 +1,5 @@
 import { turnPoint, turnSize } from '../geometry/quad';
-import { createSurface, readPixels, type Surface } from '../image/codec';
+import { createSurface, type Surface } from '../image/codec';
 import { type BitRaster, withLongEdge } from '../image/raster';
 import { drawMarks, needsColour } from '../marks/draw';
 import type { Size } from '../model/plane';
@@ -35,7 +35,7 @@ function addMarks(page: BitRaster | Surface, sheet: Sheet, fax: boolean): void {
   if ('bits' in page) {
     const overlay = createSurface(page);
     drawTurnedMarks(overlay, sheet, fax);
-    stampBits(page, readPixels(overlay), 0);
+    stampBits(page, overlay, 0);
   } else {
     drawTurnedMarks(page, sheet, fax);
   }
@@ -45,7 +45,7 @@ function addFooter(page: BitRaster | Surface, text: string): void {
   const size = 'bits' in page ? page : page.canvas;
   const strip = footerStrip(text, size);
   const top = size.height - strip.canvas.height;
-  if ('bits' in page) stampBits(page, readPixels(strip), top);
+  if ('bits' in page) stampBits(page, strip, top);
   else page.drawImage(strip.canvas, 0, top);
 }
 

@@ -1,4 +1,4 @@
-import { encodeSurface } from '../image/codec';
+import { encodeSurface, type Surface } from '../image/codec';
 import { longEdgeOf, withLongEdge } from '../image/raster';
 import { shrunk } from '../image/read';
 import { drawMarks } from '../marks/draw';
@@ -19,33 +19,28 @@ export interface ScreenCopies {
   thumbnail: EncodedImage;
 }
 
-interface CopyOptions {
-  /** A picture with a longer edge is shrunk. */
-  limit?: number;
-  marks?: Mark[];
-  extension?: EncodedImage['extension'];
-}
-
+/** A picture with an edge longer than `limit` is shrunk. */
 export function smallCopy(
   picture: Picture,
-  { limit = PAGE_EDGE, marks = [], extension = 'jpg' }: CopyOptions = {},
+  limit: number,
+  marks: Mark[] = [],
 ): Promise<EncodedImage> {
   const size = withLongEdge(picture, Math.min(limit, longEdgeOf(picture)));
   const copy = shrunk(picture, size);
   drawMarks(copy, marks, size);
-  return encodeSurface(copy, extension, JPEG_QUALITY);
+  return encodeSurface(copy, 'jpg', JPEG_QUALITY);
 }
 
 export function thumbnailOf(picture: Picture, marks?: Mark[]): Promise<EncodedImage> {
-  return smallCopy(picture, { limit: THUMBNAIL_EDGE, marks });
+  return smallCopy(picture, THUMBNAIL_EDGE, marks);
 }
 
+/** From a page drawn at the size that screens get, which is used up. */
 export async function screenCopies(
-  picture: Picture,
-  { marks, ...options }: CopyOptions = {},
+  page: Surface,
+  marks: Mark[] = [],
+  extension: EncodedImage['extension'] = 'jpg',
 ): Promise<ScreenCopies> {
-  return {
-    page: await smallCopy(picture, options),
-    thumbnail: await thumbnailOf(picture, marks),
-  };
+  const thumbnail = await thumbnailOf(page.canvas, marks);
+  return { page: await encodeSurface(page, extension, JPEG_QUALITY), thumbnail };
 }

@@ -7,6 +7,7 @@ import {
   pixelsOf,
   toGrey,
 } from '../image/raster';
+import { release } from '../image/release';
 
 /** About the width of a pen's line, as a share of the long edge. */
 const REACH = 0.0012;
@@ -29,5 +30,6 @@ export function sharpen(page: ColourRaster): ColourRaster {
       pixels[i] = OPAQUE | redBlue | ((Math.imul(pixels[i] & 0xff00, kept) >> 8) & 0xff00);
     }
   }
+  release(data);
   return page;
 }

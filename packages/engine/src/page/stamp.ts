@@ -1,11 +1,11 @@
-import { type BitRaster, type ColourRaster, luminance, pixelsOf } from '../image/raster';
+import { readPixels, type Surface } from '../image/codec';
+import { type BitRaster, luminance, pixelsOf } from '../image/raster';
+import { release } from '../image/release';
 
-/** Burns an overlay of the page's width into it from row `top`, wherever it is mostly opaque. */
-export function stampBits(
-  { width, height, bits }: BitRaster,
-  overlay: ColourRaster,
-  top: number,
-): void {
+/** Burns a surface of the page's width into it from row `top`, where mostly opaque, and uses it up. */
+export function stampBits({ width, height, bits }: BitRaster, surface: Surface, top: number): void {
+  const overlay = readPixels(surface);
+  release(surface);
   const pixels = pixelsOf(overlay);
   const stride = bits.length / height;
   for (let y = 0, i = 0; y < overlay.height; y++) {
@@ -16,4 +16,5 @@ export function stampBits(
       else bits[at] |= 128 >> (x & 7);
     }
   }
+  release(overlay.data);
 }

@@ -1,6 +1,6 @@
 import { clamp, FULL_FRAME, scaleQuad } from '../geometry/quad';
 import { quantile } from '../image/grid';
-import { createGrey, type GreyRaster } from '../image/raster';
+import { createGrey, type GreyRaster, inRows } from '../image/raster';
 import { warpGrey } from '../image/warp';
 import { joinRuns } from './spacing';
 import { bestOf } from './statistics';
@@ -80,7 +80,7 @@ export function readThrough(
 
   const stretch = lens.stretch(strip.stretch);
   const size = { width: Math.round(line.width * stretch), height: line.height };
-  const words = read(warpGrey(line, scaleQuad(FULL_FRAME, line), size));
+  const words = read(warpGrey(inRows(line), scaleQuad(FULL_FRAME, line), size));
   const unstretched = words.map((word) => ({ ...word, left: Math.round(word.left / stretch) }));
   const toStrip = (x: number): number => clamp(x - before + left, left, right);
   return joinRuns(fitToInk(unstretched, line), strip.height).map((word) => ({

@@ -1,6 +1,6 @@
 import { project, squareToQuad } from '../geometry/homography';
 import { boundingBox, boxCorners, mapQuad } from '../geometry/quad';
-import type { GreyRaster } from '../image/raster';
+import { type GreyRaster, inRows } from '../image/raster';
 import { warpGrey } from '../image/warp';
 import type { Box, Point, Quad, Rotation } from '../model/plane';
 import { type Bounds, enclose, heightOf, widthOf } from './bounds';
@@ -49,7 +49,7 @@ export function level(
     mapQuad(outline, ({ x, y }) => ({ x: x / page.width, y: y / page.height })),
   );
   return {
-    picture: warpGrey(page, outline, { width, height }),
+    picture: warpGrey(inRows(page), outline, { width, height }),
     letterHeight: survey.letterHeight * scale,
     toPage: (bounds) =>
       boundingBox(
