@@ -14,6 +14,7 @@ export default defineConfig({
       ),
       project('server', ['{apps,test}/server/**/*.test.ts'], 120_000),
       project('system', ['test/system/**/*.test.ts'], 600_000),
+      project('release', ['test/release/**/*.test.ts'], 600_000),
     ],
   },
 });

@@ -15,8 +15,10 @@ export const PHONE = {
   timezoneId: 'America/New_York',
 } satisfies BrowserContextOptions;
 
+type Site = { url: string; close: () => Promise<void> };
+
 /** Builds the dev entry for the web and serves it, unless APP_URL names one that is running. */
-export async function serveApp(): Promise<{ url: string; close: () => Promise<void> }> {
+export async function serveApp(): Promise<Site> {
   if (process.env.APP_URL) return { url: process.env.APP_URL, close: async () => undefined };
 
   execSync('npm run --silent build:engine', { stdio: 'inherit' });
@@ -25,7 +27,11 @@ export async function serveApp(): Promise<{ url: string; close: () => Promise<vo
   if (build.status !== 0)
     throw new Error(`The app does not build:\n${build.stdout}${build.stderr}`);
 
-  const root = fileURLToPath(new URL('../../dev/dist', import.meta.url));
+  return serveWebBuild('dev/dist');
+}
+
+export async function serveWebBuild(folder: string): Promise<Site> {
+  const root = fileURLToPath(new URL(`../../${folder}`, import.meta.url));
   const site = express()
     .use(express.static(root, { immutable: true, maxAge: '1h', index: false }))
     .use((_, response) => response.sendFile('index.html', { root }));
