@@ -88,7 +88,7 @@ test('check 6: offline, a page is recognised, selected, copied and exported', as
 test('a blank page says so, and uses no recognition', async ({ page }) => {
   await open(page, { pages: [BLANK] }, '/text');
   await button(page, 'Recognise text').click();
-  await expect(page.getByText('No text found on this page.')).toBeVisible();
+  await expect(page.getByText('No text found on this page.', { exact: true })).toBeVisible();
   await button(page, 'Read again').click();
   await expect(page.getByText('3 of 3 free recognitions left today')).toBeVisible();
 });
@@ -179,6 +179,12 @@ test.describe('on a Norwegian phone', () => {
     await open(page, { pages: 1 }, '/text');
     await button(page, 'Recognise text').click();
     await expect(page.getByText('The server has no Norwegian language pack.')).toBeVisible();
+  });
+
+  test('Settings says that idle reading waits for the pack', async ({ page }) => {
+    await givePremium(page);
+    await page.goto('/settings');
+    await expect(page.getByText('Starts once Norwegian is downloaded')).toBeVisible();
   });
 });
 
