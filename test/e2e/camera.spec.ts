@@ -32,7 +32,9 @@ test('check 1: a fresh install is empty, and one scanned page makes one document
   camera,
 }) => {
   await page.goto('/');
-  await expect(page.getByText('No documents yet.')).toBeVisible();
+  await expect(
+    page.getByText('No documents yet. Tap Scan to start.', { exact: true }),
+  ).toBeVisible();
   await button(page, 'Scan').click();
   camera.show({});
   await button(page, 'Keep page').click();

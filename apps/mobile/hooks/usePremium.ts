@@ -4,7 +4,6 @@ import { useEffect, useMemo } from 'react';
 import { serviceHook, useServices } from '../context/ServicesContext';
 import { useStanding } from '../context/StandingContext';
 import {
-  afterRecognition,
   allows,
   hasPremium,
   recognitionsLeft,
@@ -18,7 +17,6 @@ export interface Premium {
   allows: (feature: PremiumFeature) => boolean;
   /** Opens the paywall if the feature is locked, and says on return whether it can be used now. */
   ensure: (feature: PremiumFeature) => Promise<boolean>;
-  spendRecognition: () => Promise<unknown>;
 }
 
 const usePaywallWaiters = serviceHook((): (() => void)[] => []);
@@ -41,7 +39,6 @@ export function usePremium(): Premium {
         await new Promise<void>((resolve) => waiters.push(resolve));
         return allows(await stored.read(), feature);
       },
-      spendRecognition: () => stored.update(afterRecognition),
     }),
     [premium, left, standing, stored, waiters],
   );

@@ -144,7 +144,7 @@ test('pages held up by a full disk go on when another document makes room', asyn
   app.device.disk.capacity = usedBytes(app.device.disk);
   app.queue.follow();
   await expect(app.queue.finish(app.library.open(id))).rejects.toThrow(StorageFullError);
-  await app.library.shelf.destroy(other);
+  await app.library.shelf.destroy(other, () => true);
   await expect
     .poll(() => app.pagesOf(id), { timeout: 30_000 })
     .toMatchObject([{ status: 'ready' }]);

@@ -3,6 +3,7 @@ import { turnBy } from '@flatleaf/engine/geometry/quad';
 import { strings } from '../../i18n';
 import { PlainError } from '../errors';
 import { evenWhenFull } from '../storage/reserve';
+import { lockCopies } from './copies';
 import { DocumentLockedError } from './errors';
 import type { Library } from './library';
 import { findPage, pathsOf } from './page';
@@ -68,8 +69,9 @@ export async function removePages(
   );
 }
 
+/** A copy keeps its page's id, by which `lockCopies` finds it. */
 async function copyPage(from: Door, page: Page, into: Draft): Promise<void> {
-  const id = into.newId();
+  const id = into.pages.some((other) => other.id === page.id) ? into.newId() : page.id;
   const copy = async (path: string): Promise<string> =>
     into.write(await from.read(path), path.split('.')[1] as 'jpg' | 'png' | 'json');
   into.pages.push({
@@ -95,16 +97,15 @@ export async function splitOff(
   pageIds: string[],
   title: string,
 ): Promise<string> {
-  const { pages, folder, ocrLanguage } = await door.load();
-  const moved = pages.filter(({ id }) => pageIds.includes(id));
-  if (moved.length === pages.length) throw new PlainError(strings.storage.splitNeedsRest);
-
-  const details = { title, folder, ocrLanguage, seal: await door.seal() };
-  const id = await library.create(details, async (draft) => {
-    for (const page of moved) await copyPage(door, page, draft);
+  const { folder, ocrLanguage } = await library.details(door.id);
+  return door.edit(async (source) => {
+    const moved = source.pages.filter(({ id }) => pageIds.includes(id));
+    source.pages = source.pages.filter(({ id }) => !pageIds.includes(id));
+    if (source.pages.length === 0) throw new PlainError(strings.storage.splitNeedsRest);
+    return library.create({ title, folder, ocrLanguage, seal: source.seal }, async (draft) => {
+      for (const page of moved) await copyPage(door, page, draft);
+    });
   });
-  await (await removePages(library, door, pageIds)).finish();
-  return id;
 }
 
 /**
@@ -116,16 +117,20 @@ export async function mergeDocuments(
   doors: Door[],
   { title, lockOf }: { title: string; lockOf?: Door },
 ): Promise<string> {
-  const parts = await Promise.all(doors.map((door) => door.load()));
   const seal = await lockOf?.seal();
-  if (!seal && parts.some(({ locked }) => locked)) throw new DocumentLockedError();
-
-  const [{ folder, ocrLanguage }] = parts;
+  const { folder, ocrLanguage } = await library.details(doors[0].id);
   const id = await library.create({ title, folder, ocrLanguage, seal }, async (draft) => {
-    for (const [index, { pages }] of parts.entries()) {
-      for (const page of pages) await copyPage(doors[index], page, draft);
+    for (const door of doors) {
+      await library.shelf.hold(door.id, async () => {
+        const { locked, pages } = await door.load();
+        if (locked && !seal) throw new DocumentLockedError();
+        for (const page of pages) await copyPage(door, page, draft);
+      });
     }
   });
-  for (const door of doors) await moveToTrash(library, door.id);
+
+  const parts = doors.map((door) => door.id);
+  if (seal) await lockCopies(library, library.open(id, seal), seal, parts);
+  for (const part of parts) await moveToTrash(library, part);
   return id;
 }

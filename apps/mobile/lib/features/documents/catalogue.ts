@@ -30,6 +30,8 @@ const shardKey = (shard: number): string => `library.${shard}`;
 export class Catalogue {
   private readonly summaries = new Map<string, DocumentSummary>();
   private readonly unreadable = new Set<string>();
+  /** Changes that wait their turn. They are taken together, so each shard is written once. */
+  private readonly changed: string[] = [];
   /** Updates run in order, and `list` waits for those under way. */
   private settled: Promise<void> | undefined;
 
@@ -45,7 +47,8 @@ export class Catalogue {
   }
 
   update(id: string): Promise<void> {
-    return (this.settled = this.load().then(() => this.reread([id])));
+    this.changed.push(id);
+    return (this.settled = this.load().then(() => this.reread(this.changed.splice(0))));
   }
 
   /** Holds every summary against its folder, tidies what a crash left, and reports each repair. */
@@ -100,9 +103,9 @@ export class Catalogue {
 
   private async summarise(id: string): Promise<void> {
     const [read] = await Promise.allSettled([this.shelf.find(id)]);
-    this.summaries.delete(id);
-    this.unreadable.delete(id);
-    if (read.status === 'rejected') this.unreadable.add(id);
-    else if (read.value) this.summaries.set(id, summarise(read.value));
+    const found = read.status === 'fulfilled' && read.value;
+    if (found) this.summaries.set(id, summarise(found));
+    else this.summaries.delete(id);
+    this.unreadable[read.status === 'rejected' ? 'add' : 'delete'](id);
   }
 }

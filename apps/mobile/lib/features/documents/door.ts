@@ -33,13 +33,13 @@ export function passwordHashRefOf(id: string): string {
   return `password.${id}`;
 }
 
-/** `fresh` opens the door of a document that its first edit will bring into being. */
+/** A given `record` is that of a document that its first edit will bring into being. */
 export function openDoor(
   { files, cryptography, shelf, keys }: DoorParts,
   id: string,
-  fresh?: { record: DocumentRecord; seal: Seal | null },
+  given: { record?: DocumentRecord; seal?: Seal | null },
 ): Door {
-  const kept = new Set(fresh?.seal ? [fresh.seal] : keys.get(id));
+  const kept = new Set(given.seal ? [given.seal] : keys.get(id));
 
   const locate = (path: string, lock: Lock | null = null): string =>
     `${folderOf(id)}/${storedName(path, lock)}`;
@@ -106,7 +106,7 @@ export function openDoor(
     async edit(change, { quietly = false } = {}) {
       let result!: Awaited<ReturnType<typeof change>>;
       await shelf.commit(id, async (current) => {
-        const before = current ?? fresh?.record;
+        const before = current ?? given.record;
         if (!before) throw new DocumentMissingError();
         const seal = sealOf(before);
         const draft: Draft = {

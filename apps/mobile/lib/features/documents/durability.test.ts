@@ -96,9 +96,15 @@ const EDITS = {
   merge: ({ library, model, door, title, other, name }) => {
     const lockOf = model[title].lock ? { door, title } : other;
     const pages = [title, other.title].flatMap((part) => structuredClone(model[part].pages));
+    const { lock } = model[lockOf.title];
+    const isMerged = ({ images }) => pages.some((page) => page.images[0] === images[0]);
+    const copies = Object.keys(model)
+      .filter((each) => model[each].trashed || [title, other.title].includes(each))
+      .filter((each) => model[each].pages.some(isMerged));
     return [
       () => mergeDocuments(library, [door, other.door], { title: name, lockOf: lockOf.door }),
-      (all) => (all[name] = { trashed: false, lock: all[lockOf.title].lock, pages }),
+      (all) => (all[name] = { trashed: false, lock, pages }),
+      ...copies.map((copy) => (all) => (all[copy].lock ??= lock)),
       (all) => (all[title].trashed = true),
       (all) => (all[other.title].trashed = true),
     ];

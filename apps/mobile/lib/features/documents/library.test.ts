@@ -5,8 +5,9 @@ import { addDocument } from '../../../../../test/support/documents';
 import { StorageFullError } from '../../platform/files/types';
 import { encodeJson } from '../storage/json';
 import { mergeDocuments, movePages, removePages, splitOff, turnPages } from './arrange';
-import { DocumentLockedError, DocumentMissingError } from './errors';
+import { DocumentLockedError, DocumentMissingError, PageMissingError } from './errors';
 import { createLibrary } from './library';
+import { findPage } from './page';
 import { titleFrom, titleProblem } from './title';
 import { daysLeft, deleteForGood, moveToTrash, purgeTrash, restoreFromTrash } from './trash';
 
@@ -62,6 +63,29 @@ describe('the library', () => {
     expect(paths()).toEqual(before);
   });
 
+  it('does not remove a document that was unreadable only for a moment', async () => {
+    const { disk, id } = await setUp();
+    disk.keyValue = new Map();
+    const device = bootDevice(disk);
+    vi.spyOn(device.files, 'read').mockRejectedValueOnce(new Error('Device busy'));
+    const library = createLibrary(device);
+    expect((await library.list()).unreadable).toEqual([id]);
+    await library.shelf.destroy(id);
+    expect(await library.list()).toMatchObject({ documents: [{ id }], unreadable: [] });
+  });
+
+  it('rewrites its stored list once for changes that come faster than it can be written', async () => {
+    const device = bootDevice();
+    const library = createLibrary(device);
+    const ids = await Promise.all(Array.from({ length: 200 }, () => addDocument(library)));
+    await library.list();
+    const changes = Promise.all(ids.map((id) => moveToTrash(library, id)));
+    const writes = vi.spyOn(device.keyValue, 'setItem').mockReturnValueOnce(changes);
+    await changes;
+    expect((await library.list()).documents.filter(({ deletedAt }) => deletedAt)).toHaveLength(200);
+    expect(writes.mock.calls.length).toBeLessThan(40);
+  });
+
   it('leaves nothing of a document whose making fails, and makes none without a page', async () => {
     const device = bootDevice();
     const library = createLibrary(device);
@@ -90,6 +114,43 @@ describe('the library', () => {
       { id: a, rotation: 270 },
       { id: b },
     ]);
+  });
+});
+
+describe('an edit that comes while pages are being copied', () => {
+  /** Replaces a page's thumbnail at the moment when its original is first read. */
+  async function setUpRace() {
+    const device = bootDevice();
+    const library = createLibrary(device);
+    const door = library.open(await addDocument(library, { pages: 2 }));
+    const [{ id: pageId, originalPath }] = (await door.load()).pages;
+    const { read } = device.files;
+    const race = { library, door, pageId, edit: null };
+    device.files.read = async (path) => {
+      if (path.endsWith(originalPath)) {
+        race.edit ??= Promise.allSettled([
+          door.edit(async (draft) => {
+            findPage(draft, pageId).thumbnailPath = await draft.write(new Uint8Array(7), 'jpg');
+          }),
+        ]);
+        await new Promise((later) => setTimeout(later));
+      }
+      return read(path);
+    };
+    return race;
+  }
+
+  it('is not reported as saved and then lost by a split', async () => {
+    const race = await setUpRace();
+    await splitOff(race.library, race.door, [race.pageId], 'Part');
+    expect(await race.edit).toMatchObject([{ reason: expect.any(PageMissingError) }]);
+  });
+
+  it('does not break a merge', async () => {
+    const { library, door } = await setUpRace();
+    const doors = [door, library.open(await addDocument(library))];
+    const merged = await mergeDocuments(library, doors, { title: 'All' });
+    expect((await library.details(merged)).pageOrder).toHaveLength(3);
   });
 });
 

@@ -31,7 +31,8 @@ export interface Library {
   /** Every document, those in the trash too. */
   list: () => Promise<Listing>;
   details: (id: string) => Promise<DocumentDetails>;
-  open: (id: string) => Door;
+  /** With the key that is held for the document, unless it is given one. */
+  open: (id: string, seal?: Seal | null) => Door;
   /** Makes a document of the pages that `fill` adds, or nothing if it throws. Returns its id. */
   create: (details: NewDocument, fill: (draft: Draft) => Promise<unknown>) => Promise<string>;
   /** Needs no key, and leaves the document's date alone. */
@@ -92,10 +93,10 @@ export function createLibrary({ files, keyValue, coordinator, cryptography }: De
     files,
     list: () => catalogue.list(),
     details: (id) => shelf.get(id),
-    open: (id) => openDoor(parts, id),
+    open: (id, seal) => openDoor(parts, id, { seal }),
     async create(details, fill) {
       const record = emptyRecord(cryptography.uuid(), details);
-      await openDoor(parts, record.id, { record, seal: details.seal ?? null }).edit(fill);
+      await openDoor(parts, record.id, { record, seal: details.seal }).edit(fill);
       return record.id;
     },
     describe: (id, changes) =>

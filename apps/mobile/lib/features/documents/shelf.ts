@@ -129,12 +129,13 @@ export class Shelf {
     };
   }
 
-  /** Removes a document for good, if `due` agrees. Without `due`, an unreadable one goes too. */
+  /** Removes a document for good if `due` agrees or, without `due`, if it still cannot be read. */
   destroy(id: string, due?: (record: DocumentRecord) => boolean): Promise<void> {
     const folder = folderOf(id);
     return this.coordinator.exclusively(folder, async () => {
-      const current = due && (await this.readRecord(id));
-      if (current && !due(current.value)) return;
+      const reading = this.readRecord(id);
+      const current = await (due ? reading : reading.catch(() => null));
+      if (current && !due?.(current.value)) return this.publish(id, current);
       await evenWhenFull(this.files, async () => {
         await this.files.remove(`${folder}/${UNFINISHED}`);
         await this.files.write(`${folder}/${UNFINISHED}`, new Uint8Array());

@@ -33,10 +33,6 @@ export function deleteForGood(library: Library, id: string): Promise<void> {
   return destroyWhere(library, inTrash, id);
 }
 
-export function emptyTrash(library: Library): Promise<void> {
-  return destroyWhere(library, inTrash);
-}
-
 export function purgeTrash(library: Library): Promise<void> {
   return destroyWhere(library, expired);
 }

@@ -4,6 +4,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { bootDevice } from '../../../../../test/support/device';
 import { addDocument } from '../../../../../test/support/documents';
+import { mergeDocuments, splitOff } from '../documents/arrange';
 import { DocumentLockedError } from '../documents/errors';
 import { createLibrary } from '../documents/library';
 import { pathsOf } from '../documents/page';
@@ -86,6 +87,44 @@ describe('a password', () => {
     expect(disk.keychain.size).toBe(1);
     await deleteForGood(library, id);
     await vi.waitFor(() => expect(disk.keychain.size).toBe(0));
+  });
+});
+
+describe('the parts that a merge left in the trash', () => {
+  async function setUpMerge() {
+    const app = await setUp();
+    const { library, id, disk } = app;
+    const doors = [id, await addDocument(library)].map((part) => library.open(part));
+    const merged = library.open(await mergeDocuments(library, doors, { title: 'All' }));
+    const readable = () =>
+      [...disk.files.values()].some((bytes) => Buffer.from(bytes).includes('confidential'));
+    return { ...app, merged, readable };
+  }
+
+  it('go under a lock that is set later, and follow a new password', async () => {
+    const { keeper, library, id, merged, original, readable } = await setUpMerge();
+    const unrelated = await addDocument(library);
+    await moveToTrash(library, unrelated);
+    const { door } = await keeper.setPassword(merged, 'first');
+    expect(readable()).toBe(false);
+    expect(await library.details(unrelated)).toMatchObject({ locked: false });
+    await keeper.setPassword(door, 'second');
+    await expect(keeper.tryPassword(id, 'first')).rejects.toThrow('Wrong password');
+    expect(await filesOf((await keeper.tryPassword(id, 'second')).door)).toEqual(original);
+  });
+
+  it('go under the lock of a page that was split off again', async () => {
+    const { keeper, library, merged, readable } = await setUpMerge();
+    const part = await splitOff(library, merged, [(await merged.load()).pageOrder[0]], 'Part');
+    await keeper.setPassword(library.open(part), 'first');
+    expect(readable()).toBe(false);
+  });
+
+  it('go under the lock that a merge passes on', async () => {
+    const { keeper, library, merged, readable } = await setUpMerge();
+    const { door } = await keeper.setPassword(library.open(await addDocument(library)), 'first');
+    await mergeDocuments(library, [merged, door], { title: 'More', lockOf: door });
+    expect(readable()).toBe(false);
   });
 });
 

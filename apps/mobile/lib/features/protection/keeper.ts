@@ -4,6 +4,7 @@ import { strings } from '../../i18n';
 import type { Biometrics } from '../../platform/biometrics/types';
 import type { KeyValueStore } from '../../platform/keyValue';
 import { logFault } from '../../platform/log';
+import { lockCopies } from '../documents/copies';
 import type { Device, Library } from '../documents/library';
 import type { Door, Seal } from '../documents/types';
 import { PlainError } from '../errors';
@@ -127,6 +128,7 @@ export class Keeper {
       this.departures,
     ];
     const proven = await makeSeal(this.parts, password);
+    await lockCopies(this.parts.library, door, proven.seal);
     // Held beside the old key from the start, so that the screen never finds the document shut.
     this.admit(door.id, proven.seal, this.unlocked.get(door.id) ?? null, departures);
     await door.edit((draft) => void (draft.seal = proven.seal), { quietly: true });
