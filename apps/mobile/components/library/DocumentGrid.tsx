@@ -1,6 +1,6 @@
 import type { Size } from '@flatleaf/engine/model/plane';
 import { useCallback, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, type ListRenderItem } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View, type ListRenderItem } from 'react-native';
 import type { DocumentSummary } from '../../lib/features/documents/summary';
 import { sizes } from '../../lib/theme/tokens';
 import { cardHeight, DocumentCard } from './DocumentCard';
@@ -16,6 +16,8 @@ type Props = {
 
 const GAP = 12;
 const USUAL_WIDTH = 180;
+
+const RowGap = (): ReactNode => <View style={styles.rowGap} />;
 
 export function DocumentGrid({ size, documents, selected, onPress, onMenu }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
@@ -48,7 +50,9 @@ export function DocumentGrid({ size, documents, selected, onPress, onMenu }: Pro
       initialNumToRender={Math.ceil(size.height / pitch)}
       maxToRenderPerBatch={2}
       windowSize={5}
-      columnWrapperStyle={[styles.row, { height: pitch }]}
+      // A list of one column, as with large text, refuses a style for its rows.
+      columnWrapperStyle={columns > 1 ? styles.row : undefined}
+      ItemSeparatorComponent={RowGap}
       contentContainerStyle={styles.content}
     />
   );
@@ -58,4 +62,5 @@ const styles = StyleSheet.create({
   // The last row can scroll clear of the Scan button.
   content: { paddingLeft: sizes.gutter, paddingBottom: 80 },
   row: { gap: GAP },
+  rowGap: { height: GAP },
 });
