@@ -2,7 +2,7 @@ import { FULL_FRAME } from '@flatleaf/engine/geometry/quad';
 import type { Quad } from '@flatleaf/engine/model/plane';
 import type { Look } from '@flatleaf/engine/model/sheet';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { usePrompts } from '../../context/PromptsContext';
 import { useAdjusting, type Opening } from '../../hooks/useAdjusting';
@@ -42,6 +42,9 @@ const LOOKS: Record<Page['origin'], Look[]> = {
   pdf: ['untouched', ...FILTERS.slice(1)],
 };
 const TALL_SCREEN = 700;
+
+/** Android takes a drag that starts within about 30 points of the screen's side for Back. */
+const HANDLE_ROOM = Platform.OS === 'android' ? sizes.target : sizes.target / 2;
 
 export function AdjustScreen({
   title,
@@ -85,7 +88,7 @@ export function AdjustScreen({
     />
   );
   return (
-    <View ref={panel} tabIndex={-1} style={styles.panel}>
+    <View ref={panel} collapsable={false} tabIndex={-1} style={styles.panel}>
       <ToolScreen fullBleed title={title} subtitle={subtitle} action={previewToggle} onBack={back}>
         {opening.sides.length > 1 && (
           <View style={layout.centre}>
@@ -98,7 +101,7 @@ export function AdjustScreen({
             />
           </View>
         )}
-        <Stage key={sideIndex} margin={previewing ? sizes.gutter : sizes.target / 2}>
+        <Stage key={sideIndex} margin={previewing ? sizes.gutter : HANDLE_ROOM}>
           {(bounds) =>
             previewing ? (
               <ResultPreview

@@ -1,6 +1,6 @@
-import { Stack, useIsFocused } from 'expo-router';
+import { Stack, useIsFocused, useNavigation } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { AppearanceProvider } from '../../context/AppearanceContext';
 import { useCovered } from '../../context/CoveredContext';
@@ -10,9 +10,16 @@ type Props = { children: ReactNode };
 /** The camera and Crop/adjust are dark whatever the appearance. */
 export function Darkroom({ children }: Props): ReactNode {
   const [focused, covered] = [useIsFocused(), useCovered()];
+
+  // A handle at the left edge must not be taken for a swipe back, out of here or of the document.
+  const outer = useNavigation().getParent();
+  useEffect(() => {
+    outer?.setOptions({ gestureEnabled: false });
+    return () => outer?.setOptions({ gestureEnabled: true });
+  }, [outer]);
+
   return (
     <AppearanceProvider choice="dark">
-      {/* A handle at the left edge must not be taken for a swipe back. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
       {focused && !covered && <StatusBar style="light" />}
       {children}
