@@ -33,7 +33,8 @@ export function Curtain({ guarded, cover, children }: Props): ReactNode {
 
   return (
     <View style={layout.fill}>
-      <View style={[layout.fill, covered && styles.hidden]}>
+      {/* Left collapsable, it would move the native screens to a new parent at each lock. */}
+      <View collapsable={false} style={[layout.fill, covered && styles.hidden]}>
         <Underlay covered={covered}>
           <CoveredContext value={covered || coveredAbove}>{children}</CoveredContext>
         </Underlay>

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { strings } from '../../lib/i18n';
 import { sizes, type Tone } from '../../lib/theme/tokens';
 import { Button } from './Button';
@@ -24,6 +24,10 @@ export function ProgressCard({
   tone = 'brand',
   onCancel,
 }: Props): ReactNode {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(detail ?? title);
+  }, [title, detail]);
   return (
     <Card style={styles.card}>
       <View style={layout.row}>

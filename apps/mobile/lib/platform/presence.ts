@@ -1,7 +1,10 @@
-import { AppState, Platform } from 'react-native';
+import { AppState, Platform, type NativeEventSubscription } from 'react-native';
 
 /** Someone who stays this long in a picker or in the app that they shared to has left. */
 const ERRAND_MS = 120_000;
+
+/** A system screen that has not covered the app by now is not going to. */
+const OPENING_MS = 5000;
 
 let errands = 0;
 
@@ -16,6 +19,16 @@ export async function duringSystemScreen<Result>(call: () => Promise<Result>): P
   } finally {
     errands -= 1;
   }
+}
+
+/** For a call that answers before its screen is up, as Android's print does: waits until it is gone. */
+export async function untilScreenCloses(call: () => Promise<void>): Promise<void> {
+  let subscription: NativeEventSubscription | undefined;
+  await new Promise<void>((resolve, reject) => {
+    subscription = AppState.addEventListener('change', (state) => state === 'active' && resolve());
+    const giveUp = (): unknown => AppState.currentState === 'active' && resolve();
+    call().then(() => setTimeout(giveUp, OPENING_MS), reject);
+  }).finally(() => subscription?.remove());
 }
 
 /** Hears the user leave the app, other than for one of its own system screens. */

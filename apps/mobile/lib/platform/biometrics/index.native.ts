@@ -10,12 +10,15 @@ const guarded: SecureStore.SecureStoreOptions = {
   requireAuthentication: true,
 };
 
+/** Android's code 5 is a prompt that the system took down, as when the user leaves the app. */
+const DISMISSED = /user canceled|code: 5\)|timeout/i;
+
 /** expo-secure-store tells why a prompt ended only in its message, which is always in English. */
 async function prompted<Result>(call: () => Promise<Result>): Promise<Result> {
   try {
     return await duringSystemScreen(call);
   } catch (error) {
-    if (/user canceled/i.test(String(error))) throw new BiometricError('cancelled');
+    if (DISMISSED.test(String(error))) throw new BiometricError('cancelled');
     if (/lockout|authentication failed/i.test(String(error))) throw new BiometricError('lockedOut');
     throw error;
   }

@@ -2,7 +2,7 @@ import { fitInside } from '@flatleaf/engine/geometry/quad';
 import type { Rotation } from '@flatleaf/engine/model/plane';
 import { Mutex } from 'async-mutex';
 import { CameraView, type PictureRef } from 'expo-camera';
-import { ImageManipulator } from 'expo-image-manipulator';
+import { ImageManipulator, type ImageManipulatorContext as Picture } from 'expo-image-manipulator';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Linking, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import {
@@ -34,21 +34,28 @@ function takeStill(view: CameraView | null): Promise<PictureRef> {
   });
 }
 
+/** Android samples four pixels however far it shrinks, so there it takes steps, or print is noise. */
+function shrunk(still: PictureRef): Picture {
+  const picture = ImageManipulator.manipulate(still);
+  const width = Math.round(fitInside(still, GLIMPSE).width);
+  for (const times of Platform.OS === 'android' ? [4, 2] : []) {
+    if (width * times < still.width) picture.resize({ width: width * times });
+  }
+  return picture.resize({ width });
+}
+
 async function frameOf(still: PictureRef, turn: Rotation): Promise<Frame> {
   const takenAt = performance.now();
   const uses = new Mutex();
   const release = (): void => void uses.runExclusive(() => still.release());
-  const width = Math.round(fitInside(still, GLIMPSE).width);
+  // iOS turns a picture by redrawing it on the main thread, even by no degrees.
+  const turned = (picture: Picture): Picture => (turn === 0 ? picture : picture.rotate(turn));
   try {
     return {
       takenAt,
       release,
-      glimpse: await renderJpeg(
-        ImageManipulator.manipulate(still).resize({ width }).rotate(turn),
-        0.8,
-      ),
-      photo: () =>
-        uses.runExclusive(() => renderJpeg(ImageManipulator.manipulate(still).rotate(turn))),
+      glimpse: await renderJpeg(turned(shrunk(still)), 0.8),
+      photo: () => uses.runExclusive(() => renderJpeg(turned(ImageManipulator.manipulate(still)))),
     };
   } catch (error) {
     release();

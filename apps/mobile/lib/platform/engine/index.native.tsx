@@ -45,6 +45,8 @@ export function createEngineHost(): EngineHost {
         onContentProcessDidTerminate={replace}
         onRenderProcessGone={replace}
         incognito
+        // On iOS it would put the status bar back to its first style whenever a keyboard came or went.
+        autoManageStatusBarEnabled={false}
       />
     );
   }

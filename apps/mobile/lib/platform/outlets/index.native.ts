@@ -1,8 +1,9 @@
 import { Asset, getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
-import { duringSystemScreen } from '../presence';
+import { duringSystemScreen, untilScreenCloses } from '../presence';
 import { addressOf } from '../temporary/index.native';
 import type { Outlets } from './types';
 
@@ -18,14 +19,16 @@ export const outlets: Outlets = {
         return 'handedOver';
       }
       // expo-sharing takes one file. This is loaded late because Expo Go lacks its native half.
-      const { default: Share } = await import('react-native-share');
+      // eslint-disable-next-line @typescript-eslint/no-require-imports
+      const Share = (require('react-native-share') as typeof import('react-native-share')).default;
       const { success } = await Share.open({ urls, type, failOnCancel: false });
       return success ? 'handedOver' : 'cancelled';
     }),
   prints: 'sheets',
   async print([pdf]) {
+    const open = (): Promise<void> => printAsync({ uri: addressOf(pdf) });
     try {
-      await duringSystemScreen(() => printAsync({ uri: addressOf(pdf) }));
+      await duringSystemScreen(Platform.OS === 'android' ? () => untilScreenCloses(open) : open);
       return 'handedOver';
     } catch (error) {
       // This is how iOS reports that the dialog was dismissed.

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { cryptography } from '../cryptography';
 import { later, writeToDisk } from '../files/disk.native';
@@ -18,7 +18,13 @@ const folders: TemporaryFolders = {
   async write({ folder, name }, fill) {
     const file = new File(root, folder, name);
     await writeToDisk(0, () => file.create({ intermediates: true }));
-    await fill((bytes) => writeToDisk(bytes.length, () => file.write(bytes, { append: true })));
+    // Appending with `file.write` would end the app on a full iPhone: there it cannot throw.
+    const handle = file.open(FileMode.WriteOnly);
+    try {
+      await fill((bytes) => writeToDisk(bytes.length, () => handle.writeBytes(bytes)));
+    } finally {
+      handle.close();
+    }
   },
   remove: (name) =>
     later(() => {
