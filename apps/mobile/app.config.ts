@@ -40,11 +40,13 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     primaryColor: BRAND,
     ios: {
       bundleIdentifier: IDENTIFIER,
+      buildNumber: '1',
       supportsTablet: true,
       infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
     },
     android: {
       package: IDENTIFIER,
+      versionCode: 1,
       adaptiveIcon: {
         foregroundImage: adaptiveIcon,
         monochromeImage: adaptiveIcon,
@@ -92,6 +94,8 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
           },
         },
       ],
+      // The app is in English. Mirrored, its crop handles and marks would leave the page.
+      ['expo-localization', { supportsRTL: false }],
       'expo-router',
       'expo-iap',
       local('plugins/withBackupRules.js'),

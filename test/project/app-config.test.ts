@@ -2,10 +2,11 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
-import { dependencies } from '../../apps/mobile/package.json';
 import { expoCommand } from '../../dev/expo-cli';
+import { packages } from '../../package-lock.json';
 
 const APP = 'apps/mobile';
 
@@ -15,8 +16,8 @@ const { infoPlist } = config._internal.modResults.ios;
 const { manifest } = config._internal.modResults.android.manifest;
 
 /** Gradle merges these in, and Expo's introspection does not see them. */
-function permissionsOf(library: string): string[] {
-  const path = join('node_modules', library, 'android/src/main/AndroidManifest.xml');
+function permissionsOf(installed: string): string[] {
+  const path = join(installed, 'android/src/main/AndroidManifest.xml');
   const xml = existsSync(path) ? readFileSync(path, 'utf8') : '';
   return [...xml.matchAll(/<uses-permission[^>]*android:name="([^"]+)"/g)].map(([, name]) => name);
 }
@@ -25,7 +26,7 @@ test('Android asks for no permission that the app does not use', () => {
   const declared = manifest['uses-permission'].map(({ $ }) => $);
   const asked = new Set([
     ...declared.map((entry) => entry['android:name']),
-    ...Object.keys(dependencies).flatMap(permissionsOf),
+    ...Object.keys(packages).flatMap(permissionsOf),
   ]);
   for (const entry of declared)
     if (entry['tools:node'] === 'remove') asked.delete(entry['android:name']);
@@ -65,4 +66,29 @@ test('documents and settings move to a new phone', () => {
     );
     expect(rules).toMatch(/include domain="file".*include domain="database"/s);
   }
+});
+
+test('both stores know the app by one identifier', () => {
+  expect(config.ios.bundleIdentifier).toBe('app.flatleaf.scanner');
+  expect(config.android.package).toBe(config.ios.bundleIdentifier);
+});
+
+test('the icons and the splash are as the stores and launchers want them', async () => {
+  const [, splash] = config.plugins.find(([name]) => name === 'expo-splash-screen');
+  const paths = [config.icon, config.android.adaptiveIcon.foregroundImage, splash.image];
+  const pictures = paths.map(async (path) => {
+    const picture = sharp(join(APP, path));
+    const [{ width, height }, { isOpaque }] = [await picture.metadata(), await picture.stats()];
+    return { width, height, isOpaque };
+  });
+  expect(await Promise.all(pictures)).toEqual([
+    { width: 1024, height: 1024, isOpaque: true },
+    { width: 1024, height: 1024, isOpaque: false },
+    { width: 768, height: 768, isOpaque: false },
+  ]);
+});
+
+test('an Android phone set to Arabic or Hebrew does not mirror the page editors', () => {
+  const { string } = config._internal.modResults.android.strings.resources;
+  expect(string.find(({ $ }) => $.name === 'ExpoLocalization_supportsRTL')._).toBe('false');
 });
