@@ -18,7 +18,7 @@ import { layout } from '../ui/layout';
 import { LoadingState } from '../ui/LoadingState';
 import { ProgressCard } from '../ui/ProgressCard';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { LiveText } from '../ui/LiveText';
 import { Blink } from './Blink';
 import { CameraToggles } from './CameraToggles';
 import { CaptionedButton } from './CaptionedButton';
@@ -100,15 +100,9 @@ export function CameraScreen({
           disabled={busy === 'leaving'}
           onPress={onClose}
         />
-        <Text
-          role="heading"
-          aria-live="polite"
-          variant="heading"
-          numberOfLines={1}
-          style={layout.fill}
-        >
+        <LiveText role="heading" variant="heading" numberOfLines={1} style={layout.fill}>
           {session.destination.retake ? words.retake : counter}
-        </Text>
+        </LiveText>
         <CameraToggles
           auto={auto}
           torch={torch}

@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Guidance } from '../../lib/features/capture/shutter';
 import type { Watcher } from '../../lib/features/capture/watcher';
 import { fixedColours } from '../../lib/theme/tokens';
 import { Text } from '../ui/Text';
+import { useSpoken } from '../ui/useSpoken';
 
 type Props = { watcher: Watcher; wording: Record<Guidance, string> };
 
@@ -19,7 +20,7 @@ export function GuidanceLine({ watcher, wording }: Props): ReactNode {
     const timer = setTimeout(() => setAdvice(latest), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [latest]);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(advice), [advice]);
+  useSpoken(advice);
 
   return (
     <View role="status" style={styles.pill}>

@@ -10,6 +10,7 @@ import { goBack } from '../ui/goBack';
 import { HeaderBar } from '../ui/HeaderBar';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { LiveText } from '../ui/LiveText';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -34,9 +35,9 @@ export function DocumentHeader({ index, onShare }: Props): ReactNode {
         </View>
         <View style={styles.line}>
           {locked && <Icon name="lock" size={11} colour={secondary} />}
-          <Text aria-live="polite" variant="caption" tone="secondary">
+          <LiveText variant="caption" tone="secondary">
             {words.position(index + 1, pages.length)}
-          </Text>
+          </LiveText>
         </View>
         <Touchable
           aria-label={strings.common.rename}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ExportForm } from '../../hooks/useExportForm';
 import { strings } from '../../lib/i18n';
 import { InputBox } from '../ui/InputBox';
-import { Text } from '../ui/Text';
+import { LiveText } from '../ui/LiveText';
 import { ChoiceLine } from './ChoiceLine';
 import { OptionLine } from './OptionLine';
 
@@ -69,9 +69,9 @@ export function ExportOptions({ form, printing, several }: Props): ReactNode {
         </OptionLine>
       )}
       {rangeProblem && (
-        <Text role="alert" variant="detail" tone="danger">
+        <LiveText role="alert" variant="detail" tone="danger">
           {rangeProblem}
-        </Text>
+        </LiveText>
       )}
     </View>
   );

@@ -5,6 +5,7 @@ import { strings } from '../../lib/i18n';
 import { Banner } from '../ui/Banner';
 import { ProgressBar } from '../ui/ProgressBar';
 import { RowCard } from '../ui/RowCard';
+import { useSpoken } from '../ui/useSpoken';
 
 type Props = { row: ImportRow };
 
@@ -17,6 +18,8 @@ const looks = {
 } as const;
 
 export function ImportedFile({ row: { name, state, pages, problem } }: Props): ReactNode {
+  const detail = pages ? words.pageOf(pages.done, pages.count) : words.opening;
+  useSpoken(state === 'importing' ? detail : null);
   if (state !== 'importing') {
     return (
       <RowCard title={name} {...looks[state]}>
@@ -24,7 +27,6 @@ export function ImportedFile({ row: { name, state, pages, problem } }: Props): R
       </RowCard>
     );
   }
-  const detail = pages ? words.pageOf(pages.done, pages.count) : words.opening;
   return (
     <RowCard title={name} icon="file-pdf-box" detail={detail}>
       <ProgressBar label={name} progress={pages && pages.done / pages.count} />

@@ -6,7 +6,7 @@ import { HeaderBar } from '../ui/HeaderBar';
 import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout';
 import { SelectAllButton } from '../ui/SelectAllButton';
-import { Text } from '../ui/Text';
+import { LiveText } from '../ui/LiveText';
 
 type Props = { selection: Selection<unknown>; onDone: () => void };
 
@@ -15,9 +15,9 @@ export function SelectionHeader({ selection, onDone }: Props): ReactNode {
   return (
     <HeaderBar>
       <IconButton icon="close" label={strings.common.cancel} onPress={onDone} />
-      <Text role="heading" aria-live="polite" variant="heading" style={layout.fill}>
+      <LiveText role="heading" variant="heading" style={layout.fill}>
         {strings.common.selected(selection.items.length)}
-      </Text>
+      </LiveText>
       <SelectAllButton selection={selection} />
     </HeaderBar>
   );

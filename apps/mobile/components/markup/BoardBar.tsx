@@ -8,7 +8,7 @@ import type { MarkDraft } from '../../hooks/useMarkDraft';
 import { strings } from '../../lib/i18n';
 import { sizes } from '../../lib/theme/tokens';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
+import { LiveText } from '../ui/LiveText';
 
 type Props = {
   draft: MarkDraft;
@@ -34,9 +34,9 @@ export function BoardBar({ draft: { index, turnTo }, board, focus, onUndo }: Pro
               disabled={index === 0}
               onPress={() => turnTo(index - 1)}
             />
-            <Text variant="label" aria-live="polite" centred style={styles.position}>
+            <LiveText variant="label" centred style={styles.position}>
               {strings.document.position(index + 1, count)}
-            </Text>
+            </LiveText>
             <IconButton
               icon="chevron-right"
               label={words.next}

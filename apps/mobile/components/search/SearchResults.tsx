@@ -7,7 +7,7 @@ import type { Hit } from '../../lib/features/search/searchIndex';
 import { strings } from '../../lib/i18n';
 import { EmptyState } from '../ui/EmptyState';
 import { layout } from '../ui/layout';
-import { Text } from '../ui/Text';
+import { LiveText } from '../ui/LiveText';
 import { HitRow } from './HitRow';
 
 type Props = { documents: DocumentSummary[]; query: string };
@@ -33,9 +33,9 @@ export function SearchResults({ documents, query }: Props): ReactNode {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={layout.column}
       ListHeaderComponent={
-        <Text aria-live="polite" variant="label" tone="secondary">
+        <LiveText variant="label" tone="secondary">
           {terms.length > 0 ? count : strings.common.documents(hits.length)}
-        </Text>
+        </LiveText>
       }
       ListEmptyComponent={
         partial ? null : (

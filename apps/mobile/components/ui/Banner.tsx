@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { toneIcon } from './toneIcon';
+import { useSpoken } from './useSpoken';
 
 type Props = {
   message: string;
@@ -21,6 +22,7 @@ export function Banner({
   action,
 }: Props): ReactNode {
   const { tint, border, text } = usePalette().tones[tone];
+  useSpoken(message);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { strings } from '../../lib/i18n';
 import { sizes, type Tone } from '../../lib/theme/tokens';
 import { Button } from './Button';
@@ -8,6 +8,7 @@ import { layout } from './layout';
 import { ProgressBar } from './ProgressBar';
 import { RowText } from './RowText';
 import { Text } from './Text';
+import { useSpoken } from './useSpoken';
 
 type Props = {
   title: string;
@@ -24,14 +25,11 @@ export function ProgressCard({
   tone = 'brand',
   onCancel,
 }: Props): ReactNode {
-  // iOS has no live regions.
-  useEffect(() => {
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(detail ?? title);
-  }, [title, detail]);
+  useSpoken(detail ? `${title}. ${detail}` : title);
   return (
     <Card style={styles.card}>
       <View style={layout.row}>
-        <View aria-live="polite" style={[layout.row, layout.fill]}>
+        <View role="status" style={[layout.row, layout.fill]}>
           <RowText title={title} detail={detail} weight={600} />
         </View>
         {progress !== undefined && (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { strings } from '../../lib/i18n';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 
 type Props = ComponentProps<typeof InputBox> & {
@@ -36,9 +37,9 @@ export function TextField({ label, error, hint, secret, ...input }: Props): Reac
       </Text>
       <InputBox aria-label={label} invalid={Boolean(error)} {...secrecy} {...input} />
       {error ? (
-        <Text role="alert" variant="detail" tone="danger">
+        <LiveText role="alert" variant="detail" tone="danger">
           {error}
-        </Text>
+        </LiveText>
       ) : null}
       {hint && !error ? (
         <Text variant="detail" tone="secondary">

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../context/AppearanceContext';
 import type { OpenNotice } from '../../context/PromptsContext';
@@ -8,6 +8,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { toneIcon } from './toneIcon';
+import { useSpoken } from './useSpoken';
 
 type Props = { notice: OpenNotice };
 
@@ -20,11 +21,11 @@ export function Toast({ notice }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const duration = action || tone === 'danger' ? 8000 : Math.max(3500, message.length * 60);
 
+  useSpoken(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(() => close(false), duration);
     return () => clearTimeout(timer);
-  }, [message, duration, close]);
+  }, [duration, close]);
 
   return (
     <View
