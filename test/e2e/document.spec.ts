@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { seed } from '../support/browser-storage';
+import { seed, setStored } from '../support/browser-storage';
 import { addDocument, type SampleDocument } from '../support/documents';
+import { deskPhoto } from '../support/photos';
+import { importPhotos } from '../support/scanning';
 import { button, expect, test } from './fixtures';
 import { answer, card, centreOf, expectCards, storedPages, touch } from './library-steps';
 
@@ -104,6 +106,25 @@ test('a document is renamed, a deleted page comes back, and the last page takes 
   await expect(page.getByText('No documents yet.')).toBeVisible();
   await button(page, 'Undo').click();
   await expectCards(page, ['Flat']);
+});
+
+test('Delete document trashes all of it, though a page arrived while the menu was open', async ({
+  page,
+  context,
+}) => {
+  await setStored(page, 'settings', { autoShutter: false });
+  const { id, order } = await openLease(page, 3);
+  const other = await context.newPage();
+  await other.goto(`/document/${id}/add`);
+  await importPhotos(other, { 'late.jpg': deskPhoto({ width: 600, height: 800 }).bytes });
+
+  await button(page, 'Delete').click();
+  await button(other, 'Keep page').click();
+  await expect(page.getByText('Page 4 of 4')).toBeAttached();
+  await other.close();
+  await button(page, 'Delete document').click();
+  await expect(page.getByText('No documents yet.')).toBeVisible();
+  expect(await order()).toEqual([1, 2, 3, 0]);
 });
 
 test('pages are reordered by dragging and by number, rotated, split off and deleted', async ({

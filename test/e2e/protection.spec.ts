@@ -1,6 +1,8 @@
 import { givePremium, seed, setStored, setSwitches } from '../support/browser-storage';
 import { addDocument } from '../support/documents';
+import { downloadsOf, openExportSheet, pressShare } from '../support/export-sheet';
 import { findLeaks } from '../support/leaks';
+import { openPdf } from '../support/pdf';
 import { button, expect, setHidden, test } from './fixtures';
 
 const field = (page, label) => page.getByLabel(label, { exact: true });
@@ -64,6 +66,18 @@ test('check 8: a locked document asks for its password, and five wrong tries sta
   await page.clock.setFixedTime(start + 30_000);
   await button(page, 'Unlock').click();
   await expect(pager(page)).toBeVisible();
+});
+
+test('a free user who follows a link to Protect meets the paywall before any lock is set', async ({
+  page,
+}) => {
+  const id = await seed(page, (library) => addDocument(library));
+  await page.goto(`/document/${id}/protect`);
+  await choosePassword(page, 'abcd1');
+  await expect(page.getByText('Document passwords are part of Premium.')).toBeVisible();
+  expect(await findLeaks(page, [])).not.toEqual([]);
+  await button(page, 'Start 3-day free trial').click();
+  await expect.poll(() => findLeaks(page, [])).toEqual([]);
 });
 
 test('no link or step back through history gets past the lock', async ({ page }) => {
@@ -145,6 +159,33 @@ test('biometrics open a document; a cancel, a lock-out and a new finger fall bac
   await expect(button(page, 'Use biometrics')).toHaveCount(0);
   await enter(page, 'abcd1');
   await opened(page);
+});
+
+test('a face or finger alone neither changes the password nor exports a PDF', async ({ page }) => {
+  await setSwitches(page, { biometrics: 'pass' });
+  await page.goto(`/document/${await seedLease(page, { password: 'abcd1' })}`);
+  await enter(page, 'abcd1');
+  await button(page, 'Protect').click();
+  await page.getByRole('switch', { name: 'Biometric unlock' }).click();
+  await expect(page.getByRole('switch', { name: 'Biometric unlock' })).toBeChecked();
+  await button(page, 'Change password').click();
+  await enter(page, 'abcd1');
+  await field(page, 'New password').waitFor();
+  await leaveAndReturn(page);
+  await expect.poll(() => prompts(page)).toBe(1);
+  await button(page, 'Change password').waitFor();
+  await choosePassword(page, 'abcd2', 'Change password');
+  await enter(page, 'abcd1');
+  await opened(page);
+
+  await page.reload();
+  await openExportSheet(page, 'Low');
+  await pressShare(page);
+  const [{ bytes }] = await downloadsOf(page, 1, () => enter(page, 'abcd2'));
+  await expect(openPdf(bytes)).rejects.toThrow('No password given');
+  await openExportSheet(page, 'Low');
+  const [again] = await downloadsOf(page);
+  expect((await openPdf(again.bytes, { password: 'abcd2' })).pages).toHaveLength(2);
 });
 
 test('with the app lock on, a cold start, a deep link and a return show nothing before unlock', async ({

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useOpenDocument } from '../../context/OpenDocumentContext';
 import { usePrompts } from '../../context/PromptsContext';
+import { useDocumentActions } from '../../hooks/useDocumentActions';
 import { usePageActions } from '../../hooks/usePageActions';
 import { usePdfPicker } from '../../hooks/usePdfImport';
 import { usePremium } from '../../hooks/usePremium';
@@ -16,10 +17,11 @@ const words = strings.document;
 
 export function DocumentToolbar({ index, onPrint }: Props): ReactNode {
   const scan = useOpenDocument();
-  const { id, pages, pageOrder } = scan;
+  const { id, pages } = scan;
   const { choose } = usePrompts();
   const { allows, ensure } = usePremium();
   const { remove } = usePageActions();
+  const { trash } = useDocumentActions();
   const importPdf = usePdfPicker();
   const { run } = useTask();
   const page = pages[index];
@@ -34,11 +36,12 @@ export function DocumentToolbar({ index, onPrint }: Props): ReactNode {
 
     print: onPrint,
     async remove() {
-      const pageIds = await choose({
+      const what = await choose({
         title: strings.common.delete,
-        options: deletions(pageOrder, index),
+        options: deletions(pages.length, index),
       });
-      if (pageIds) await remove(pageIds);
+      if (what === 'page') await remove([page.id]);
+      if (what === 'document') await trash([id]).then(() => router.dismissTo('/'));
     },
   };
 

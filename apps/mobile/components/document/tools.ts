@@ -86,17 +86,12 @@ export const pageSources: Option<'camera' | 'pdf'>[] = [
   { value: 'pdf', label: strings.intake.importPdf, icon: 'file-pdf-box' },
 ];
 
-/** What Delete offers, each as the pages that go. With its last page, a document goes to the trash. */
-export function deletions(pageOrder: string[], index: number): Option<string[]>[] {
+/** What Delete offers. An only page goes with its document. */
+export function deletions(pageCount: number, index: number): Option<'page' | 'document'>[] {
   const { deletePage, deleteDocument } = strings.document;
-  const options: Option<string[]>[] = [
-    {
-      value: [pageOrder[index]],
-      label: deletePage(index + 1),
-      icon: 'file-remove-outline',
-      tone: 'danger',
-    },
-    { value: pageOrder, label: deleteDocument, icon: 'trash-can-outline', tone: 'danger' },
+  const options: Option<'page' | 'document'>[] = [
+    { value: 'page', label: deletePage(index + 1), icon: 'file-remove-outline', tone: 'danger' },
+    { value: 'document', label: deleteDocument, icon: 'trash-can-outline', tone: 'danger' },
   ];
-  return pageOrder.length > 1 ? options : options.slice(1);
+  return pageCount > 1 ? options : options.slice(1);
 }

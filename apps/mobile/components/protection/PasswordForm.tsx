@@ -6,6 +6,8 @@ import { useOpenDocument } from '../../context/OpenDocumentContext';
 import { usePrompts } from '../../context/PromptsContext';
 import { useServices } from '../../context/ServicesContext';
 import { useLockStatus } from '../../hooks/useLockStatus';
+import { usePremium } from '../../hooks/usePremium';
+import { useProtection } from '../../hooks/useProtection';
 import { explain } from '../../lib/features/explain';
 import {
   isUsablePassword,
@@ -36,8 +38,10 @@ const gauges = {
 } as const;
 
 export function PasswordForm({ purpose, onBack }: Props): ReactNode {
-  const { keeper, library } = useServices();
-  const { id, title } = useOpenDocument();
+  const { keeper } = useServices();
+  const { id, title, locked } = useOpenDocument();
+  const { ensure } = usePremium();
+  const { unlock } = useProtection();
   const { toast, showError } = usePrompts();
   const biometrics = useLockStatus(id).data?.biometrics ?? 'unavailable';
   const [password, setPassword] = useState('');
@@ -48,9 +52,14 @@ export function PasswordForm({ purpose, onBack }: Props): ReactNode {
 
   const { mutate, isPending, error } = useMutation({
     async mutationFn() {
-      const { door } = await keeper.setPassword(library.open(id), password);
+      // A link can lead here past the paywall, and a biometric unlock past the old password.
+      if (!locked && !(await ensure('password'))) return false;
+      const access = await unlock(id, { needPassword: true });
+      if (!access) return false;
+      const { door } = await keeper.setPassword(access.door, password);
       toast({ message: words.done[purpose], tone: 'success' });
       if (withBiometrics) await keeper.setBiometrics(door, true).catch(unlessCancelled(showError));
+      return true;
     },
   });
 
@@ -58,7 +67,8 @@ export function PasswordForm({ purpose, onBack }: Props): ReactNode {
   const matching = normalisePassword(password) === normalisePassword(repeated);
   const submit = (): void => {
     setTried(true);
-    if (usable && matching && !isPending) mutate(undefined, { onSuccess: goBack });
+    if (usable && matching && !isPending)
+      mutate(undefined, { onSuccess: (done) => done && goBack() });
   };
   const strength = strengthOf(password);
 
