@@ -1,11 +1,13 @@
 import { boundingBox, clamp, FULL_FRAME, mapQuad, scaleQuad } from '../geometry/quad';
-import { readColour, readGrey } from '../image/read';
+import { withRows } from '../image/read';
 import {
   type ColourRaster,
+  fillWithGrey,
   type GreyRaster,
   longEdgeOf,
   luminance,
   pixelsOf,
+  type RowSource,
 } from '../image/raster';
 import { warpColour, warpGrey } from '../image/warp';
 import type { Box, Quad, Size } from '../model/plane';
@@ -17,11 +19,11 @@ import { removeSlivers } from './slivers';
 const SAFE_SHRINK = 1.25;
 
 /** Reads only the part of the photo that the outline covers, and stretches it over `size`. */
-function straighten<Source, Raster>(
+function straighten<Pixels, Raster>(
   { bitmap, corners, lastUse }: Photo,
   size: Size,
-  read: (picture: ImageBitmap, part: Box, size: Size) => Source,
-  warp: (source: Source, outline: Quad, size: Size) => Raster,
+  fillRow: (to: Pixels, row: Int32Array) => void,
+  warp: (source: RowSource<Pixels>, outline: Quad, size: Size) => Raster,
 ): Raster {
   const outline = scaleQuad(corners, bitmap);
   const bounds = boundingBox(outline);
@@ -34,10 +36,12 @@ function straighten<Source, Raster>(
   const shrink = excess > SAFE_SHRINK ? excess : 1;
   // Sampling needs two pixels each way.
   const [width, height] = [w, h].map((side) => Math.max(2, Math.round(side / shrink)));
-  const page = warp(
-    read(bitmap, { x, y, w, h }, { width, height }),
-    mapQuad(outline, (p) => ({ x: ((p.x - x) * width) / w, y: ((p.y - y) * height) / h })),
-    size,
+  const inPart = mapQuad(outline, (p) => ({
+    x: ((p.x - x) * width) / w,
+    y: ((p.y - y) * height) / h,
+  }));
+  const page = withRows(bitmap, { x, y, w, h }, { width, height }, (rows) =>
+    warp({ width, height, copyRow: (row, to) => fillRow(to, rows(row)) }, inPart, size),
   );
   if (lastUse) bitmap.close();
   return page;
@@ -58,12 +62,12 @@ export function correctColour(photo: Photo, size: Size): ColourRaster {
 }
 
 export function correctGrey(photo: Photo, size: Size): GreyRaster {
-  const page = straighten(photo, size, readGrey, warpGrey);
+  const page = straighten(photo, size, fillWithGrey, warpGrey);
   if (isCropped(photo.corners)) removeSlivers(page.data, page, Number);
   return page;
 }
 
 /** The same with no pixel cleaned. */
 export function cropOnly(photo: Photo, size: Size): ColourRaster {
-  return straighten(photo, size, readColour, warpColour);
+  return straighten(photo, size, (to: Int32Array, row) => to.set(row), warpColour);
 }

@@ -1,12 +1,5 @@
 import { createGrid, type Grid, inCells, mapGrid, quantile, spreadRow } from '../image/grid';
-import {
-  type ColourRaster,
-  createGrey,
-  type GreyRaster,
-  lesser,
-  OPAQUE,
-  pixelsOf,
-} from '../image/raster';
+import { type ColourRaster, lesser, OPAQUE, pixelsOf } from '../image/raster';
 import type { Size } from '../model/plane';
 import { estimateWhite, grainOf, PAPER_CELLS } from './paper';
 
@@ -35,13 +28,9 @@ function cellSize({ width, height }: Size): number {
 }
 
 /** One channel of each cell, from at most 4×4 of its pixels. */
-function measureCells(
-  page: GreyRaster | ColourRaster,
-  channel: number,
-): { mean: Grid; darkest: Grid } {
+function measureCells(page: ColourRaster, channel: number): { mean: Grid; darkest: Grid } {
   const { width, height, data } = page;
   const cell = cellSize(page);
-  const depth = data.length / (width * height);
   const [mean, darkest] = [createGrid(inCells(page, cell)), createGrid(inCells(page, cell))];
   const step = Math.ceil(cell / 4);
   for (let top = 0, i = 0; top < height; top += cell) {
@@ -53,7 +42,7 @@ function measureCells(
         least = 255;
       for (let y = top; y < bottom; y += step) {
         for (let x = left; x < right; x += step, count++) {
-          const level = data[(y * width + x) * depth + channel];
+          const level = data[(y * width + x) * 4 + channel];
           sum += level;
           least = lesser(least, level);
         }
@@ -65,18 +54,14 @@ function measureCells(
   return { mean, darkest };
 }
 
-function planCorrections(
-  page: GreyRaster | ColourRaster,
-  channels: number[],
-  tone: Tone,
-): Correction[] {
-  const cells = channels.map((channel) => measureCells(page, channel));
+function planCorrections(page: ColourRaster, tone: Tone): Correction[] {
+  const cells = [0, 1, 2].map((channel) => measureCells(page, channel));
   const paper = estimateWhite(cells.map(({ mean }) => mean));
   const darkest = cells.map(
     (measured, c) => mapGrid(measured.darkest, (level, i) => level / paper[c].data[i]).data,
   );
   // Near 1 on a page of text, and far less on a picture, which deepening would only make murky.
-  const blankness = Math.min(1, quantile(darkest[channels.length >> 1], 0.7));
+  const blankness = Math.min(1, quantile(darkest[1], 0.7));
   const gamma = tone.gamma ** (blankness ** 2);
   return paper.map((levels, c) => {
     const black = Math.min(tone.black, 0.8 * quantile(darkest[c], 0.005));
@@ -94,23 +79,10 @@ function planCorrections(
   });
 }
 
-/** Divides a page by the brightness of its paper, so that shadows go and paper is white. */
-export function evenLighting(page: GreyRaster): GreyRaster {
-  const cell = cellSize(page);
-  const [{ gains, table }] = planCorrections(page, [0], { white: 1, black: 0, gamma: 1 });
-  const even = createGrey(page);
-  const [from, to, gain] = [page.data, even.data, new Int32Array(page.width)];
-  for (let y = 0, i = 0; y < page.height; y++) {
-    spreadRow(gains, cell, y, gain);
-    for (let x = 0; x < gain.length; x++, i++) to[i] = table[Math.imul(from[i], gain[x]) >> 8];
-  }
-  return even;
-}
-
-/** The same for each colour, which also removes the lamp's cast. Changes the page in place. */
+/** Divides each colour by the paper's, in place, so that shadows and the lamp's cast go. */
 export function evenColours(page: ColourRaster, tone: Tone): ColourRaster {
   const cell = cellSize(page);
-  const corrections = planCorrections(page, [0, 1, 2], tone);
+  const corrections = planCorrections(page, tone);
   const [reds, greens, blues] = corrections.map(({ table }) => table);
   const pixels = pixelsOf(page);
   const rows = corrections.map(() => new Int32Array(page.width));
