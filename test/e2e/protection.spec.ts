@@ -98,6 +98,22 @@ test('no link or step back through history gets past the lock', async ({ page })
   await expect(pager(page)).toHaveCount(0);
 });
 
+test('a document that locks again leaves no picture or word behind its lock screen', async ({
+  page,
+}) => {
+  const traces = [page.getByText('Okonkwo'), page.locator('img[src^="blob:"]').first()];
+  await page.goto(
+    `/document/${await seedLease(page, { password: 'abcd1', pages: [{ text: 'Okonkwo' }] })}/text`,
+  );
+  for (let round = 0; round < 2; round++) {
+    await enter(page, 'abcd1');
+    for (const trace of traces) await expect(trace).toBeAttached();
+    await leaveAndReturn(page);
+    await field(page, 'Password').waitFor();
+    for (const trace of traces) expect(await trace.count()).toBe(0);
+  }
+});
+
 test('changing and removing the password take the password, and a draft outlives a re-lock', async ({
   page,
 }) => {

@@ -1,6 +1,7 @@
 import type { EncodedImage } from '@flatleaf/engine/model/bytes';
 import { useEffect, useState } from 'react';
 
+import { useCovered } from '../context/CoveredContext';
 import { useServices } from '../context/ServicesContext';
 import { leasePicture } from '../lib/platform/pictures';
 import type { PictureLease } from '../lib/platform/pictures/types';
@@ -20,7 +21,7 @@ export function useImageUri(
     setUri(lease?.uri ?? null);
     return lease?.release;
   }, [bytes, extension]);
-  return uri;
+  return useCovered() ? null : uri;
 }
 
 /** An address for showing one of a document's images. The last one stays until the next is read. */
@@ -29,6 +30,7 @@ export function useStoredImage(
   path: string | null,
 ): { uri: string | null; failed: boolean } {
   const { library } = useServices();
+  const covered = useCovered();
   const [lease, setLease] = useState<PictureLease | null>(null);
   const [failed, setFailed] = useState(false);
   useEffect(() => lease?.release, [lease]);
@@ -61,5 +63,5 @@ export function useStoredImage(
     };
   }, [library, documentId, path]);
 
-  return path ? { uri: lease?.uri ?? null, failed } : { uri: null, failed: false };
+  return path && !covered ? { uri: lease?.uri ?? null, failed } : { uri: null, failed: false };
 }

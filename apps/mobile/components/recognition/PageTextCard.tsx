@@ -2,6 +2,7 @@ import { memo, useMemo, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../context/AppearanceContext';
+import { useCovered } from '../../context/CoveredContext';
 import { usePageWords } from '../../hooks/usePageWords';
 import { useTextSharing } from '../../hooks/useTextSharing';
 import type { Page } from '../../lib/features/documents/types';
@@ -53,6 +54,7 @@ export const PageTextCard = memo(function PageTextCard({
 }: Props): ReactNode {
   const { hairline, secondary, tones } = usePalette();
   const { data, error, isLoading } = usePageWords(page);
+  const covered = useCovered();
   const { copy } = useTextSharing();
   const text = useMemo(() => data && flowingText(data), [data]);
   const step = stepOf(page, progress);
@@ -60,7 +62,7 @@ export const PageTextCard = memo(function PageTextCard({
   return (
     <Card
       onLayout={({ nativeEvent }) => heights.set(page.id, nativeEvent.layout.height)}
-      style={isLoading && { minHeight: heights.get(page.id) }}
+      style={(isLoading || covered) && { minHeight: heights.get(page.id) }}
     >
       <View style={[layout.row, styles.head]}>
         <View style={[layout.centre, THUMBNAIL]}>
@@ -92,7 +94,7 @@ export const PageTextCard = memo(function PageTextCard({
           ) : null}
         </View>
       </View>
-      {(data ?? error) && (
+      {!covered && (data ?? error) && (
         <View style={[styles.body, { borderColor: hairline }]}>
           {text ? (
             <SelectableText text={text} />

@@ -46,6 +46,10 @@ export class Catalogue {
     return { documents: [...this.summaries.values()], unreadable: [...this.unreadable] };
   }
 
+  has(id: string): boolean {
+    return this.summaries.has(id);
+  }
+
   update(id: string): Promise<void> {
     this.changed.push(id);
     return (this.settled = this.load().then(() => this.reread(this.changed.splice(0))));

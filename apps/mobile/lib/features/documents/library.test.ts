@@ -63,6 +63,18 @@ describe('the library', () => {
     expect(paths()).toEqual(before);
   });
 
+  it('reports a damaged record that its list still had, so that the purge gets past it', async () => {
+    const { disk, library: before, id, restart } = await setUp();
+    for (const expired of [id, await addDocument(before)])
+      await before.describe(expired, { deletedAt: new Date(0).toISOString() });
+    await before.list();
+    disk.files.set(`documents/${id}/record-2.json`, new Uint8Array(40));
+    const library = restart();
+    await expect(purgeTrash(library)).rejects.toThrow();
+    await purgeTrash(library);
+    expect(await library.list()).toEqual({ documents: [], unreadable: [id] });
+  });
+
   it('does not remove a document that was unreadable only for a moment', async () => {
     const { disk, id } = await setUp();
     disk.keyValue = new Map();

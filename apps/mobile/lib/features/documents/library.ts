@@ -73,7 +73,9 @@ function emptyRecord(
 }
 
 export function createLibrary({ files, keyValue, coordinator, cryptography }: Device): Library {
-  const shelf = new Shelf(files, coordinator);
+  const shelf = new Shelf(files, coordinator, (id) => {
+    if (catalogue.has(id)) relist(id);
+  });
   const catalogue = new Catalogue(shelf, files, keyValue);
   const keys = new Map<string, Seal[]>();
   const parts = { files, cryptography, shelf, keys };
@@ -83,10 +85,12 @@ export function createLibrary({ files, keyValue, coordinator, cryptography }: De
     for (const listener of listeners) listener(id);
   }
 
-  shelf.onChange((id) => {
+  function relist(id: string): void {
     catalogue.update(id).catch(logFault);
     notify(id);
-  });
+  }
+
+  shelf.onChange(relist);
 
   return {
     shelf,

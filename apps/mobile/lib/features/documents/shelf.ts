@@ -44,6 +44,7 @@ export class Shelf {
   constructor(
     private readonly files: FileStore,
     private readonly coordinator: Coordinator,
+    private readonly onUnreadable: (id: string) => void,
   ) {
     coordinator.listen(ROOT, (id) => {
       this.cache.delete(id);
@@ -65,7 +66,10 @@ export class Shelf {
     if (cached) return cached;
     const reading = this.readRecord(id);
     this.cache.set(id, reading);
-    reading.catch(() => this.cache.delete(id));
+    reading.catch(() => {
+      this.cache.delete(id);
+      this.onUnreadable(id);
+    });
     return reading;
   }
 
@@ -133,7 +137,8 @@ export class Shelf {
   destroy(id: string, due?: (record: DocumentRecord) => boolean): Promise<void> {
     const folder = folderOf(id);
     return this.coordinator.exclusively(folder, async () => {
-      const reading = this.readRecord(id);
+      this.cache.delete(id);
+      const reading = this.find(id);
       const current = await (due ? reading : reading.catch(() => null));
       if (current && !due?.(current.value)) return this.publish(id, current);
       await evenWhenFull(this.files, async () => {
