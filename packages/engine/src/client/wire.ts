@@ -30,7 +30,7 @@ interface Channel {
 }
 
 /** Hermes has no JIT, so the work is left to its built-in functions. */
-function toBase64(bytes: Uint8Array): string {
+export function toBase64(bytes: Uint8Array): string {
   let base64 = '';
   for (let at = 0; at < bytes.length; at += BASE64_STEP) {
     const codes = bytes.subarray(at, at + BASE64_STEP);

@@ -10,7 +10,7 @@ import {
   type RowSource,
 } from '../image/raster';
 import { warpColour, warpGrey } from '../image/warp';
-import type { Box, Quad, Size } from '../model/plane';
+import type { Quad, Size } from '../model/plane';
 import type { Photo } from './layout';
 import { naturalSize } from './proportions';
 import { removeSlivers } from './slivers';
