@@ -4,6 +4,13 @@ import type { Point, Quad } from '@flatleaf/engine/model/plane';
 
 import type { Random, Surface } from './surface';
 
+/** Strengths from 0 to 1. */
+export interface Wear {
+  crumple?: number;
+  /** The ends lift and swing aside, as a till roll's do. The corners stay where they are. */
+  curl?: number;
+}
+
 /** Folds that cross the page: each bends the paper a little and shades one of its sides. */
 function creases(crumple: number, random: Random): (spot: Point) => number {
   const folds = Array.from({ length: crumple > 0 ? 9 : 0 }, () => {
@@ -29,7 +36,7 @@ export function layPaper(
   layer: Surface,
   page: Surface,
   corners: Quad,
-  crumple: number,
+  { crumple = 0, curl = 0 }: Wear,
   random: Random,
 ): void {
   const { data, width, height } = page.getImageData(0, 0, page.canvas.width, page.canvas.height);
@@ -40,6 +47,7 @@ export function layPaper(
   for (let row = 0; row < rows; row++) {
     for (let column = 0; column < columns; column++) {
       const spot = project(toPage, { x: column + 0.5, y: row + 0.5 });
+      spot.x += curl * spot.y * (1 - spot.y) * (spot.x - 0.25);
       const light = bend(spot);
       const x = spot.x * width - 0.5;
       const y = spot.y * height - 0.5;

@@ -4,23 +4,25 @@ import type { Quad, Size } from '@flatleaf/engine/model/plane';
 import { castShadow, drawClutter, drawDesk, drawHand, type DESKS } from './desk';
 import { LAYOUTS } from './layouts';
 import { drawPage, type DrawnPage, type PageOptions } from './page';
-import { layPaper } from './paper';
+import { layPaper, type Wear } from './paper';
 import { poseCorners, type Pose } from './pose';
+import { drawRoom } from './room';
 import { seededRandom, type NewSurface, type Random, type Surface } from './surface';
 
 /** Strengths run from 0, the default, to 1. */
-export interface PhotoOptions extends Partial<Size> {
+export interface PhotoOptions extends Partial<Size>, Wear {
   /** `null` leaves the desk empty. */
   page?: PageOptions | null;
   /** Where the page lies, in fractions of the picture. By default `pose` decides. */
   corners?: Quad;
   pose?: Pose;
   desk?: keyof typeof DESKS;
+  /** A wall with windows, screens and furniture, in place of the desk. */
+  room?: boolean;
   /** Chooses the desk's grain, and where things and shadows fall. */
   seed?: number;
   clutter?: boolean;
   hand?: boolean;
-  crumple?: number;
   /** A shadow across part of the picture, as the phone casts one. */
   shadow?: number;
   dimness?: number;
@@ -71,13 +73,14 @@ export function drawPhoto(newSurface: NewSurface, options: PhotoOptions = {}): D
   let surface = newSurface(size);
   let text = '';
 
-  drawDesk(surface, options.desk ?? 'walnut', seededRandom(seed));
+  if (options.room) drawRoom(surface, seededRandom(seed));
+  else drawDesk(surface, options.desk ?? 'walnut', seededRandom(seed));
   if (options.clutter) drawClutter(surface, seededRandom(seed));
   if (page) {
     const longEdge = Math.max(distance(placed[0], placed[3]), distance(placed[1], placed[2]));
     const flat = drawPage(newSurface, Math.round(longEdge), page);
     const layer = newSurface(size);
-    layPaper(layer, flat.surface, placed, options.crumple ?? 0, seededRandom(seed));
+    layPaper(layer, flat.surface, placed, options, seededRandom(seed));
     castShadow(surface, 2);
     surface.drawImage(layer.canvas, 0, 0);
     castShadow(surface, 0);
