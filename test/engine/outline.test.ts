@@ -1,4 +1,5 @@
 import { confine } from '@flatleaf/engine/detect/confine';
+import { followCurl } from '@flatleaf/engine/detect/curl';
 import { depthInside, sidesOf } from '@flatleaf/engine/detect/line';
 import { agreement, searchPage } from '@flatleaf/engine/detect/search';
 import { readFrame } from '@flatleaf/engine/detect/watch';
@@ -46,6 +47,7 @@ describe('the search for a page', () => {
     ['on a white desk', { desk: 'white', page: { tint: '#f2f2f2' } }],
     ['among clutter', { desk: 'oak', clutter: true }],
     ['under a thumb', { hand: true }],
+    ['held up in a room', { room: true, hand: true }],
     ['half in shadow', { shadow: 1 }],
     ['in a dim room', { dimness: 0.7, noise: 0.2 }],
     ['that is a crumpled receipt', { desk: 'white', page: { kind: 'receipt' }, crumple: 0.8 }],
@@ -57,6 +59,26 @@ describe('the search for a page', () => {
 
   test.each(['walnut', 'oak', 'slate', 'white'])('finds nothing on an empty %s desk', (desk) => {
     expect(searchPage(deskFrame({ desk, page: null, clutter: true, shadow: 0.7 }))).toBeNull();
+  });
+
+  test('seldom takes a window, a screen or furniture for a page', () => {
+    const rooms = Array.from({ length: 20 }, (_, seed) =>
+      deskFrame({ room: true, page: null, seed, noise: 0.1 }),
+    );
+    expect(rooms.filter((room) => searchPage(room)).length).toBeLessThanOrEqual(3);
+  });
+
+  test('reaches the corners of a curled receipt, which straight sides miss', () => {
+    const frame = deskFrame({ page: { kind: 'receipt' }, curl: 0.6, noise: 0.1 });
+    const page = searchPage(frame);
+    expect(cornerError(page.corners, frame)).toBeGreaterThan(12);
+    expect(cornerError(followCurl(page), frame)).toBeLessThan(4);
+  });
+
+  test('finds the same outline when red and blue change places', () => {
+    const frame = deskFrame({ desk: 'oak', clutter: true, page: { tint: '#f3eedf' } });
+    const data = frame.data.map((level, i) => (i % 2 ? level : frame.data[i ^ 2]));
+    expect(cornerError(searchPage({ ...frame, data }).corners, frame)).toBeLessThan(0.5);
   });
 
   test('outlines a blank sheet that lies square on a plain desk', () => {

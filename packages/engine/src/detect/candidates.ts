@@ -30,7 +30,7 @@ interface Entry {
 
 const SHORTLIST = 40;
 const SHORTEST_SIDE = 24;
-const FAINTEST_SIDE = 0.15;
+const FAINTEST_SIDE = 0.2;
 /** In shares of the picture: the least area, and how far a corner may lie out of view. */
 const SMALLEST_AREA = 0.04;
 const OVERHANG = 0.2;
@@ -58,7 +58,8 @@ function outlineAlong(rails: Rail[], scene: Size): Candidate | null {
 
 /** How strongly the edge runs on past the side's corners, where a page's edge would stop. */
 export function overrun(rail: Rail, from: number, to: number): number {
-  const [low, high] = [Math.min(from, to), Math.max(from, to)];
+  const low = Math.min(from, to);
+  const high = Math.max(from, to);
   return (rail.edge(low - 19, low - 3) + rail.edge(high + 3, high + 19)) / 2;
 }
 

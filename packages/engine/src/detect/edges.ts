@@ -1,60 +1,80 @@
+import { greater, lesser } from '../image/raster';
 import type { Size } from '../model/plane';
 import { saturate } from './numbers';
+import { LEVEL } from './scene';
+
+/** What stands for 1 in a map of edges, whose numbers are bytes to keep it quick. */
+export const FULL = 127;
 
 /** Edges one pixel wide. */
 export interface EdgeMap extends Size {
-  /** From 0, where there is no edge, towards 1. It saturates, so that faint edges count too. */
-  strength: Float32Array;
+  /** From 0, where there is no edge, towards `FULL`. It saturates, so faint edges count too. */
+  strength: Uint8Array;
   /** The unit vector across each edge. */
-  acrossX: Float32Array;
-  acrossY: Float32Array;
+  acrossX: Int8Array;
+  acrossY: Int8Array;
 }
 
-/** Differences across two pixels, in levels of 255. */
-const FAINTEST = 1.2;
-const HALF_STRENGTH = 1.8;
+/** Differences across two pixels. */
+const FAINTEST = 1.2 * LEVEL;
+const HALF_STRENGTH = 1.8 * LEVEL;
 
 /** How far to each side an edge is compared with its surroundings. */
 const SURROUNDINGS = 3;
 
-/** Notes the plane's slope wherever it is the steepest so far. */
-function keepSteepest(plane: Float32Array, slope: Float32Array, edges: EdgeMap): void {
-  const { width, height, acrossX, acrossY } = edges;
-  for (let y = 1; y < height - 1; y++) {
-    for (let i = y * width + 1, end = i + width - 2; i < end; i++) {
-      const dx = plane[i + 1] - plane[i - 1];
-      const dy = plane[i + width] - plane[i - width];
-      const squared = dx * dx + dy * dy;
-      if (squared <= slope[i] * slope[i]) continue;
-      slope[i] = Math.sqrt(squared);
-      acrossX[i] = dx;
-      acrossY[i] = dy;
+/** Each pixel's steepest slope, squared. Its last two bits say which plane has it. */
+function steepestSlopes(planes: Int16Array[], { width, height }: Size): Int32Array {
+  const slopes = new Int32Array(width * height);
+  for (let which = 0; which < planes.length; which++) {
+    const plane = planes[which];
+    for (let y = 1; y < height - 1; y++) {
+      for (let i = y * width + 1, end = i + width - 2; i < end; i++) {
+        const dx = plane[i + 1] - plane[i - 1];
+        const dy = plane[i + width] - plane[i - width];
+        slopes[i] = greater(slopes[i], ((Math.imul(dx, dx) + Math.imul(dy, dy)) & ~3) | which);
+      }
     }
   }
+  return slopes;
 }
 
-function keepCrests(slope: Float32Array, { width, strength, acrossX, acrossY }: EdgeMap): void {
-  const last = slope.length - 1;
-  for (let i = width; i < slope.length - width; i++) {
-    const here = slope[i];
-    if (here < FAINTEST) continue;
-    const x = (acrossX[i] /= here);
-    const y = (acrossY[i] /= here);
+function keepCrests(planes: Int16Array[], slopes: Int32Array, edges: EdgeMap): void {
+  const { width, strength, acrossX, acrossY } = edges;
+  const last = slopes.length - 1;
+  const faintest = (FAINTEST * FAINTEST) | 0;
+  for (let i = width; i < slopes.length - width; i++) {
+    const here = slopes[i];
+    if (here < faintest) continue;
+    // Most slopes are a crest neither in their row nor in their column, which is quick to see.
+    const isCrestOfRow = here >= greater(slopes[i - 1], slopes[i + 1] + 1);
+    if (!isCrestOfRow && here < greater(slopes[i - width], slopes[i + width] + 1)) continue;
+    const plane = planes[here & 3];
+    const slope = Math.sqrt(here);
+    const x = (plane[i + 1] - plane[i - 1]) / slope;
+    const y = (plane[i + width] - plane[i - width]) / slope;
     // The nearest of the eight neighbours, across the edge.
-    const step = Math.floor(x * 1.3 + 0.5) + Math.floor(y * 1.3 + 0.5) * width;
-    if (here < slope[i - step] || here <= slope[i + step]) continue;
+    const step = ((x * 1.3 + 1.5) | 0) - 1 + (((y * 1.3 + 1.5) | 0) - 1) * width;
+    if (here < greater(slopes[i - step], slopes[i + step])) continue;
     const far = Math.abs(step) * SURROUNDINGS;
-    const rise = here - 1.5 * Math.min(slope[Math.max(0, i - far)], slope[Math.min(last, i + far)]);
-    if (rise > FAINTEST / 2) strength[i] = saturate(rise, HALF_STRENGTH);
+    const around = lesser(slopes[greater(0, i - far)], slopes[lesser(last, i + far)]);
+    const rise = slope - 1.5 * Math.sqrt(around);
+    if (rise <= FAINTEST / 2) continue;
+    strength[i] = FULL * saturate(rise, HALF_STRENGTH) + 0.5;
+    acrossX[i] = Math.floor(FULL * x + 0.5);
+    acrossY[i] = Math.floor(FULL * y + 0.5);
   }
 }
 
 /** Finds where any of the planes changes abruptly. The slow slope of a shadow does not count. */
-export function findEdges(planes: Float32Array[], { width, height }: Size): EdgeMap {
-  const blank = (): Float32Array => new Float32Array(width * height);
-  const edges = { width, height, strength: blank(), acrossX: blank(), acrossY: blank() };
-  const slope = blank();
-  for (const plane of planes) keepSteepest(plane, slope, edges);
-  keepCrests(slope, edges);
+export function findEdges(planes: Int16Array[], { width, height }: Size): EdgeMap {
+  const area = width * height;
+  const edges = {
+    width,
+    height,
+    strength: new Uint8Array(area),
+    acrossX: new Int8Array(area),
+    acrossY: new Int8Array(area),
+  };
+  keepCrests(planes, steepestSlopes(planes, edges), edges);
   return edges;
 }

@@ -13,6 +13,8 @@ export interface Evidence {
   scene: Scene;
   print: Point[];
   keyPrint: Point[];
+  /** Long straight edges between surfaces. */
+  seams: Stroke[];
   /** Long straight marks, such as rules and lines of text. */
   rules: Stroke[];
   rails: Rail[];
@@ -20,6 +22,7 @@ export interface Evidence {
 
 const RAILS = 56;
 const SHORTEST_RULE = 5;
+const SHORTEST_SEAM = 10;
 
 /** What a fine stroke counts for beside a step between surfaces, as most of them are print. */
 const FINE_WEIGHT = 0.3;
@@ -49,7 +52,8 @@ export function gatherEvidence(picture: ColourRaster): Evidence {
   const steps = findEdges(scene.bare, scene);
   const fine = findEdges([scene.grey], scene);
   const marks = traceStrokes(fine);
-  const strokes = [...traceStrokes(steps), ...marks.map((mark) => scaled(mark, FINE_WEIGHT))];
+  const joints = traceStrokes(steps);
+  const strokes = [...joints, ...marks.map((mark) => scaled(mark, FINE_WEIGHT))];
   const rails = joinStrokes(strokes, RAILS * 4)
     .map(({ line, weight }) => ({ line, weight: weight * clearance(line, keyPrint) }))
     .sort((a, b) => b.weight - a.weight)
@@ -61,5 +65,6 @@ export function gatherEvidence(picture: ColourRaster): Evidence {
   const rules = marks
     .filter(({ weight }) => weight > SHORTEST_RULE)
     .map((mark) => scaled(mark, isAmong(mark.line, print) ? 1 : STRAY_WEIGHT));
-  return { scene, print, keyPrint, rules, rails };
+  const seams = joints.filter(({ weight }) => weight > SHORTEST_SEAM);
+  return { scene, print, keyPrint, seams, rules, rails };
 }

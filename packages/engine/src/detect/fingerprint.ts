@@ -10,15 +10,15 @@ import { soften } from './soften';
 const GAIN = 260;
 
 /** Every pixel is shared out between its four nearest cells: sampling would alias the print. */
-function brightnessOfCells({ data, width, height }: ColourRaster, corners: Quad): Float32Array {
+function brightnessOfCells({ data, width, height }: ColourRaster, corners: Quad): Int16Array {
   const toPage = invert(squareToQuad(corners));
   const box = boundingBox(corners);
   const [left, right] = [Math.max(1, box.x | 0), Math.min(width, (box.x + box.w) | 0)];
   const [top, bottom] = [Math.max(1, box.y | 0), Math.min(height, (box.y + box.h) | 0)];
-  const sums = new Float32Array(CELLS ** 2);
-  const weights = new Float32Array(CELLS ** 2);
+  const sums = new Int32Array(CELLS ** 2);
+  const weights = new Int32Array(CELLS ** 2);
   const share = (cell: number, weight: number, level: number): void => {
-    sums[cell] += weight * level;
+    sums[cell] += Math.imul(weight, level);
     weights[cell] += weight;
   };
   for (let row = top; row < bottom; row += 2) {
@@ -28,20 +28,22 @@ function brightnessOfCells({ data, width, height }: ColourRaster, corners: Quad)
       const green = (row * width + column) * 4 + 1;
       const above = green - width * 4;
       const level = data[green] + data[green - 4] + data[above] + data[above - 4];
-      const x = spot.x * (CELLS - 1);
-      const y = spot.y * (CELLS - 1);
-      const across = x - (x | 0);
-      const down = y - (y | 0);
-      const cell = (y | 0) * CELLS + (x | 0);
-      share(cell, (1 - across) * (1 - down), level);
-      share(cell + 1, across * (1 - down), level);
-      share(cell + CELLS, (1 - across) * down, level);
+      // In sixteenths of a cell.
+      const x = (spot.x * (CELLS - 1) * 16) | 0;
+      const y = (spot.y * (CELLS - 1) * 16) | 0;
+      const across = x & 15;
+      const down = y & 15;
+      const cell = (y >> 4) * CELLS + (x >> 4);
+      share(cell, (16 - across) * (16 - down), level);
+      share(cell + 1, across * (16 - down), level);
+      share(cell + CELLS, (16 - across) * down, level);
       share(cell + CELLS + 1, across * down, level);
     }
   }
-  // Cells that are out of view come out as NaN.
-  for (let cell = 0; cell < sums.length; cell++) sums[cell] /= weights[cell];
-  return sums;
+  // Cells that are out of view come out as 0.
+  const light = new Int16Array(sums.length);
+  for (let cell = 0; cell < sums.length; cell++) light[cell] = (4 * sums[cell]) / weights[cell];
+  return light;
 }
 
 /** Maps where the words on a page begin and end. The corners are in pixels. */
@@ -49,13 +51,16 @@ export function takeFingerprint(frame: ColourRaster, corners: Quad): Bytes {
   const light = brightnessOfCells(frame, corners);
   let paper = 0;
   for (let i = 0; i < light.length; i++) if (light[i] > paper) paper = light[i];
+  const seen = light.slice();
+  const isInView = (i: number): boolean => seen[i - 3] > 0 && seen[i + 3] > 0;
   soften(light, CELLS);
   const bump = (i: number): number => 2 * light[i] - light[i - 2] - light[i + 2];
   const cells = new Uint8Array(light.length).fill(PLAIN_PAPER);
-  for (let row = 2; row < CELLS - 2; row++) {
-    for (let i = row * CELLS + 2; i < (row + 1) * CELLS - 2; i++) {
+  for (let row = 3; row < CELLS - 3; row++) {
+    for (let i = row * CELLS + 3; i < (row + 1) * CELLS - 3; i++) {
+      if (!isInView(i - 3 * CELLS) || !isInView(i + 3 * CELLS)) continue;
       // Differences taken both ways drop shadows, rules and the rhythm of lines, which pages share.
-      const detail = 2 * bump(i) - bump(i - 2 * CELLS) - bump(i + 2 * CELLS) || 0;
+      const detail = 2 * bump(i) - bump(i - 2 * CELLS) - bump(i + 2 * CELLS);
       cells[i] = clamp(PLAIN_PAPER + (GAIN * detail) / paper + 0.5, 0, 255);
     }
   }

@@ -1,10 +1,11 @@
-import { paint, readPixels, withBitmap, type Surface } from '../image/codec';
+import { paint, readPixels, withBitmap } from '../image/codec';
 import { longEdgeOf, withLongEdge, type ColourRaster } from '../image/raster';
 import type { Bytes } from '../model/bytes';
 import type { FrameHint, FrameReading } from '../model/frame';
 import type { Quad } from '../model/plane';
 import type { Job } from '../worker/job';
 import { confine } from './confine';
+import { followCurl } from './curl';
 import { SEARCH_EDGE, searchPage } from './search';
 import { snapOutline } from './snap';
 import { readFrame } from './watch';
@@ -23,34 +24,35 @@ function findOutline({ image }: { image: Bytes }): Promise<Quad | null> {
     const page = searchPage(pixelsAt(bitmap, SEARCH_EDGE));
     if (!page) return null;
     const detailed = pixelsAt(bitmap, Math.min(FINISH_EDGE, longEdgeOf(bitmap)));
-    return confine({ ...page, corners: snapOutline(detailed, page.corners, FINISH_REACH).corners });
+    const { corners } = snapOutline(detailed, page.corners, FINISH_REACH);
+    return confine({ ...page, corners: followCurl({ ...page, corners }) });
   });
 }
 
-/** Kept between frames: a new canvas for each would cost as much as following the outline. */
-let viewfinder: Surface | undefined;
+/** Kept between frames: new memory for each would cost more than following the outline. */
+let framePixels = new Uint8ClampedArray();
 
-function pixelsOfFrame(frame: ImageBitmap): ColourRaster {
-  const { width, height } = withLongEdge(frame, SEARCH_EDGE);
-  if (viewfinder?.canvas.width === width && viewfinder.canvas.height === height) {
-    viewfinder.drawImage(frame, 0, 0, width, height);
-  } else {
-    viewfinder = paint(frame, { width, height });
-  }
-  return readPixels(viewfinder);
+/** Several times quicker than a canvas. Red and blue may change places, which no cue minds. */
+async function copyFrame(frame: ImageBitmap): Promise<ColourRaster> {
+  const { width, height } = frame;
+  const length = width * height * 4;
+  if (framePixels.length !== length) framePixels = new Uint8ClampedArray(length);
+  const video = new VideoFrame(frame, { timestamp: 0 });
+  frame.close();
+  await video.copyTo(framePixels).finally(() => video.close());
+  return { data: framePixels, width, height };
 }
 
+/** A phone sends its frame as a file. A browser hands over a bitmap, scaled to `SEARCH_EDGE`. */
 async function watchFrame({
   frame,
   ...hint
 }: FrameHint & { frame: Bytes | ImageBitmap }): Promise<FrameReading> {
-  const read = (bitmap: ImageBitmap): FrameReading => readFrame(pixelsOfFrame(bitmap), hint);
-  if (frame instanceof Uint8Array) return withBitmap(frame, read);
-  try {
-    return read(frame);
-  } finally {
-    frame.close();
-  }
+  const pixels =
+    frame instanceof Uint8Array
+      ? await withBitmap(frame, (bitmap) => pixelsAt(bitmap, SEARCH_EDGE))
+      : await copyFrame(frame);
+  return readFrame(pixels, hint);
 }
 
 export const detectJobs = { findOutline, watchFrame } satisfies Record<string, Job>;

@@ -10,31 +10,37 @@ export type Cues = EdgeCues & SurfaceCues & PrintCues & ShapeCues;
 
 /**
  * Each cue's weight in `rank` and in `likeness`, as logarithms of odds. They are rounded from
- * logistic fits to labelled and generated photos.
+ * logistic fits to labelled photos, distorted copies of them, and generated pages and rooms.
  */
 const WEIGHTS: Record<keyof Cues, [rank: number, likeness: number]> = {
-  borders: [-8.5, -2],
-  edge: [8.5, 0],
-  step: [0, 11],
-  weakestStep: [6.5, 0],
-  meeting: [8.5, 0],
-  worstOverrun: [-7.5, -2.5],
-  stripe: [-4.5, -3],
-  lighter: [3.5, 1],
-  weakestContrast: [5, 0],
-  white: [6, 1],
-  smooth: [0, 4.5],
-  illustration: [-6, -9],
-  keyPrint: [7, 6],
-  density: [0, 1.5],
-  cutPrint: [-7, -6],
-  crossedPrint: [-2, -6],
+  borders: [-6.5, -1.5],
+  edge: [7, 0],
+  step: [0, 2.5],
+  weakestStep: [5, 0],
+  meeting: [12.5, 0],
+  overrun: [-11, -5.5],
+  stripe: [-2.5, 0],
+  seamsInside: [0, -2.5],
+  seamsOutside: [-4, -1],
+  lighter: [0, 1],
+  contrast: [0, 7.5],
+  weakestContrast: [6, 0],
+  framed: [0, -3.5],
+  paperMargin: [7.5, 0],
+  inkedMargin: [-4.5, -5],
+  illustration: [-2, -8],
+  keyPrint: [11, 2],
+  density: [0, 4.5],
+  cutPrint: [-3, -2],
+  crossedPrint: [0, -3.5],
   aligned: [12, 0],
   skew: [-3.5, 0],
-  standardShape: [2.5, 1.5],
-  offCentre: [-6, -12],
+  standardShape: [3, 1.5],
+  offCentre: [-10, -14],
 };
-const LEAST_LIKENESS = 12.5;
+const LEAST_LIKENESS = 4;
+/** One edge alone may be a banner across the page. */
+const MOST_BORDERS = 2;
 
 export interface Verdict {
   cues: Cues;
@@ -45,18 +51,16 @@ export interface Verdict {
 }
 
 export function judge(candidate: Candidate, evidence: Evidence): Verdict {
-  const cues = {
-    ...edgeCues(candidate),
-    ...surfaceCues(candidate, evidence),
-    ...printCues(candidate, evidence),
-    ...shapeCues(candidate, evidence),
-  };
+  const cues = Object.assign(
+    edgeCues(candidate, evidence),
+    surfaceCues(candidate, evidence),
+    printCues(candidate, evidence),
+    shapeCues(candidate, evidence),
+  );
   let [rank, likeness] = [0, 0];
   for (const cue of Object.keys(WEIGHTS) as (keyof Cues)[]) {
     rank += WEIGHTS[cue][0] * cues[cue];
     likeness += WEIGHTS[cue][1] * cues[cue];
   }
-  // One edge alone may be a banner across the page, and a dark band between two a keyboard.
-  const mostBorders = cues.lighter > 0 ? 2 : 1;
-  return { cues, rank, isPage: likeness >= LEAST_LIKENESS && cues.borders <= mostBorders };
+  return { cues, rank, isPage: likeness >= LEAST_LIKENESS && cues.borders <= MOST_BORDERS };
 }

@@ -1,3 +1,4 @@
+import { FULL_FRAME, mapQuad } from '../geometry/quad';
 import type { Point, Quad } from '../model/plane';
 
 /** A point and a unit direction. */
@@ -38,6 +39,11 @@ export function depthInside([a, b, c, d]: Line[], point: Point): number {
 /** How far along `a` it crosses `b`. Not finite when they are parallel. */
 export function crossing(a: Line, b: Line): number {
   return offsetFrom(b, a) / (a.dx * b.dy - a.dy * b.dx);
+}
+
+/** Where each of four sides meets the one before it. */
+export function cornersOf(sides: Line[]): Quad {
+  return mapQuad(FULL_FRAME, (_, i) => pointOn(sides[i], crossing(sides[i], sides[(i + 3) % 4])));
 }
 
 /** Gathers weighted points and gives the line nearest to them all. */

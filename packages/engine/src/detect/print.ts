@@ -1,6 +1,6 @@
 import type { ColourRaster } from '../image/raster';
 import type { Point, Size } from '../model/plane';
-import type { Scene } from './scene';
+import { LEVEL, type Scene } from './scene';
 
 /** The side of the squares that are tested for print, in pixels of the scene. */
 export const PRINT_CELL = 6;
@@ -26,13 +26,32 @@ function roughness({ bare: [light], width, gain }: Scene, left: number, top: num
       sum += Math.abs(light[i + 1] - light[i]) + Math.abs(light[i + width] - light[i]);
     }
   }
-  return sum / PRINT_CELL ** 2 / gain;
+  return sum / PRINT_CELL ** 2 / gain / LEVEL;
+}
+
+/** How much wiping the print away has lightened a square, as a share of its brightness. */
+function inkIn({ bare: [light], grey, width }: Scene, left: number, top: number): number {
+  let before = 0;
+  let after = 1;
+  for (let y = top; y < top + PRINT_CELL; y++) {
+    for (let i = y * width + left, end = i + PRINT_CELL; i < end; i++) {
+      before += grey[i];
+      after += light[i];
+    }
+  }
+  return 1 - before / after;
 }
 
 function isPrinted(picture: ColourRaster, scene: Scene, left: number, top: number): boolean {
+  if (inkIn(scene, left, top) < FAINTEST_DARK / 2) return false;
   const { data, width } = picture;
   const side = PRINT_CELL * 2;
-  let [xx, xy, yy, sum, squares, cubes] = [0, 0, 0, 0, 0, 0];
+  let xx = 0;
+  let xy = 0;
+  let yy = 0;
+  let sum = 0;
+  let squares = 0;
+  let cubes = 0;
   for (let y = top * 2; y < top * 2 + side; y++) {
     for (let p = (y * width + left * 2) * 4 + 1, end = p + side * 4; p < end; p += 4) {
       const green = data[p];
@@ -51,7 +70,7 @@ function isPrinted(picture: ColourRaster, scene: Scene, left: number, top: numbe
   const mean = sum / count;
   // The slope in the direction where it is least: letters have it every way, a crack or an edge not.
   const detail = Math.sqrt((xx + yy - Math.sqrt((xx - yy) ** 2 + 4 * xy * xy)) / 4 / count);
-  const contrast = detail / (mean + 40);
+  const contrast = detail / (mean + 40 / scene.gain);
   if (contrast < FAINTEST_DARK || detail < LEAST_SPREAD * Math.sqrt((xx + yy) / 2 / count))
     return false;
   const variance = squares / count - mean * mean;

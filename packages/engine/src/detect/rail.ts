@@ -1,5 +1,5 @@
-import { clamp } from '../geometry/quad';
-import type { EdgeMap } from './edges';
+import { greater, lesser } from '../image/raster';
+import { FULL, type EdgeMap } from './edges';
 import type { Line } from './line';
 import { SAME_WAY } from './strokes';
 
@@ -25,13 +25,13 @@ function edgeBeside({ x, y, dx, dy }: Line, along: number, edges: EdgeMap): numb
       best = Math.max(best, strength[i] * NEARNESS[Math.abs(aside)]);
     }
   }
-  return best;
+  return best / FULL;
 }
 
 function meanBetween(sums: Float32Array, from: number, to: number): number {
   const last = sums.length - 1;
-  const start = clamp(Math.round(last / 2 + from / STRIDE), 0, last);
-  const end = clamp(Math.round(last / 2 + to / STRIDE), 0, last);
+  const start = lesser(last, greater(0, ((last + 1) / 2 + from / STRIDE) | 0));
+  const end = lesser(last, greater(0, ((last + 1) / 2 + to / STRIDE) | 0));
   return (sums[end] - sums[start]) / (end - start || 1);
 }
 

@@ -1,24 +1,33 @@
+import { clamp } from '../geometry/quad';
 import { quantile } from '../image/grid';
 import { greater, type ColourRaster } from '../image/raster';
-import type { Size } from '../model/plane';
+import type { Point, Size } from '../model/plane';
 import { soften } from './soften';
 
 /** A picture at half size and standard exposure, taken apart for the search for a page. */
 export interface Scene extends Size {
   /** Brightness, print and all. */
-  grey: Float32Array;
+  grey: Int16Array;
   /** Brightness, redness and blueness once print is wiped away, leaving bare surfaces. */
-  bare: Float32Array[];
+  bare: Int16Array[];
   /** How much brighter this is than the picture. */
   gain: number;
 }
 
-/** The level of a scene's brightest surface. */
-export const WHITE = 220;
+/** A scene counts in sixteenths of a picture's levels: whole numbers are quicker than fractions. */
+export const LEVEL = 16;
+
+/** A scene's brightest surface. */
+export const WHITE = 220 * LEVEL;
 const MOST_GAIN = 3;
 
 /** Tint counts double: it tells paper from a pale desk, and shadows leave it alone. */
 const TINT_WEIGHT = 2;
+
+/** Where a point, or the nearest one in view, is in a scene's planes. */
+export function placeOf({ width, height }: Size, { x, y }: Point): number {
+  return clamp(y | 0, 0, height - 1) * width + clamp(x | 0, 0, width - 1);
+}
 
 /**
  * Each pixel becomes the greatest of five in its row, or the least if `flip` is all ones. Rows
@@ -69,9 +78,12 @@ function wipePrint(packed: Int32Array, { width, height }: Size): Int32Array {
   return wiped;
 }
 
-function unpack(packed: Int32Array, shift: number, zero: number, scale: number): Float32Array {
-  const plane = new Float32Array(packed.length);
-  for (let i = 0; i < plane.length; i++) plane[i] = (((packed[i] >> shift) & 1023) - zero) * scale;
+function unpack(packed: Int32Array, shift: number, zero: number, scale: number): Int16Array {
+  const plane = new Int16Array(packed.length);
+  const factor = (scale * LEVEL * 256) | 0;
+  for (let i = 0; i < plane.length; i++) {
+    plane[i] = Math.imul(((packed[i] >> shift) & 1023) - zero, factor) >> 8;
+  }
   return plane;
 }
 
@@ -79,7 +91,7 @@ export function readScene(picture: ColourRaster): Scene {
   const size = { width: picture.width >> 1, height: picture.height >> 1 };
   const packed = packHalved(picture, size);
   const wiped = wipePrint(packed, size);
-  const gain = Math.min(MOST_GAIN, WHITE / (quantile(wiped, 0.97) >> 22));
+  const gain = Math.min(MOST_GAIN, WHITE / LEVEL / (quantile(wiped, 0.97) >> 22));
   const [grey, light] = [packed, wiped].map((pixels) => unpack(pixels, 20, 0, gain / 4));
   const tints = [10, 0].map((shift) => unpack(wiped, shift, 512, (gain * TINT_WEIGHT) / 2));
   // Tint is the noisier, so it is softened twice.

@@ -6,6 +6,7 @@ import { gatherEvidence } from './evidence';
 import { isPartOfFlatImage } from './flat';
 import { judge } from './judge';
 import { sidesOf } from './line';
+import type { Scene } from './scene';
 import { snapOutline } from './snap';
 
 /** The long edge of the pictures that are searched. */
@@ -40,6 +41,8 @@ function startLike(corners: Quad, model: Quad, picture: ColourRaster): Quad {
 export interface FoundPage {
   corners: Quad;
   print: Point[];
+  /** What it was found in. */
+  scene: Scene;
 }
 
 /** Looks for a page in a picture whose long edge is `SEARCH_EDGE`. */
@@ -64,5 +67,6 @@ export function searchPage(picture: ColourRaster, previous: Quad | null = null):
   return {
     corners: startLike(corners, previous ?? FULL_FRAME, picture),
     print: evidence.print.map(toFraction),
+    scene: evidence.scene,
   };
 }

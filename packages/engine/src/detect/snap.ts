@@ -1,7 +1,7 @@
 import { distance, isConvex, mapQuad, scaleQuad } from '../geometry/quad';
 import { greater, type ColourRaster } from '../image/raster';
 import type { Point, Quad } from '../model/plane';
-import { crossing, LineFit, lineThrough, pointOn, type Line } from './line';
+import { cornersOf, LineFit, lineThrough, pointOn, type Line } from './line';
 import { saturate } from './numbers';
 
 /** Each side is probed at this many places. */
@@ -137,10 +137,10 @@ export function snapOutline(
 ): { corners: Quad; held: boolean } {
   const placed = scaleQuad(outline, picture);
   const sides = placed.map((corner, i) => snapSide(picture, corner, placed[(i + 1) % 4], reach));
-  const corners = mapQuad(outline, (_, i) => {
-    const { x, y } = pointOn(sides[i].line, crossing(sides[i].line, sides[(i + 3) % 4].line));
-    return { x: x / picture.width, y: y / picture.height };
-  });
+  const corners = mapQuad(cornersOf(sides.map(({ line }) => line)), ({ x, y }) => ({
+    x: x / picture.width,
+    y: y / picture.height,
+  }));
   if (!isConvex(corners)) return { corners: outline, held: false };
   return { corners, held: sides.every(({ held }) => held) };
 }

@@ -1,19 +1,19 @@
 /** Blurs in place with weights 1, 2, 1 each way. */
-export function soften(plane: Float32Array, width: number): void {
-  for (let start = 0; start < plane.length; start += width) {
-    let before = plane[start];
-    for (let i = start; i < start + width - 1; i++) {
-      const here = plane[i];
-      plane[i] = (before + 2 * here + plane[i + 1]) / 4;
-      before = here;
-    }
-  }
+export function soften(plane: Int16Array, width: number): void {
   const above = plane.slice(0, width);
-  for (let start = 0; start < plane.length - width; start += width) {
-    for (let x = 0; x < width; x++) {
-      const here = plane[start + x];
-      plane[start + x] = (above[x] + 2 * here + plane[start + x + width]) / 4;
-      above[x] = here;
+  for (let start = 0; start < plane.length; start += width) {
+    const below = Math.min(start + width, plane.length - width);
+    let here = above[0] + 2 * plane[start] + plane[below];
+    let before = here;
+    above[0] = plane[start];
+    for (let x = 1; x < width; x++) {
+      const level = plane[start + x];
+      const next = above[x] + 2 * level + plane[below + x];
+      above[x] = level;
+      plane[start + x - 1] = (before + 2 * here + next + 8) >> 4;
+      before = here;
+      here = next;
     }
+    plane[start + width - 1] = (before + 3 * here + 8) >> 4;
   }
 }

@@ -1,5 +1,5 @@
 import type { Point } from '../model/plane';
-import type { EdgeMap } from './edges';
+import { FULL, type EdgeMap } from './edges';
 import { LineFit, offsetFrom, pointOn, type Line } from './line';
 
 /** An unbroken and roughly straight run of edge. */
@@ -14,31 +14,32 @@ export interface Stroke {
 
 const SHORTEST_STROKE = 6;
 
-/** The cosine of the most that an edge may bend and still run the same way. */
-export const SAME_WAY = Math.cos(Math.PI / 8);
+/** The cosine of the most that an edge may bend and still run the same way, out of `FULL`. */
+export const SAME_WAY = FULL * Math.cos(Math.PI / 8);
 
 /** How closely a stroke must keep to a line to continue it: a cosine, and pixels. */
 const PARALLEL = 0.98;
 const IN_LINE = 2.5;
 
 /** Puts the edge pixels that continue `seed` into `run`, and returns how many there are. */
-function follow(edges: EdgeMap, seed: number, taken: Uint8Array, run: Int32Array): number {
-  const { width, strength, acrossX, acrossY } = edges;
+function follow(edges: EdgeMap, seed: number, free: Uint8Array, run: Int32Array): number {
+  const { width, acrossX, acrossY } = edges;
   let sumX = acrossX[seed];
   let sumY = acrossY[seed];
   let count = 0;
   run[count++] = seed;
-  taken[seed] = 1;
+  free[seed] = 0;
   for (let next = 0; next < count; next++) {
     const least = SAME_WAY * Math.sqrt(sumX * sumX + sumY * sumY);
-    for (let middle = run[next] - width; middle <= run[next] + width; middle += width) {
+    const here = run[next];
+    for (let middle = here - width; middle <= here + width; middle += width) {
       for (let i = middle - 1; i <= middle + 1; i++) {
-        if (strength[i] === 0 || taken[i]) continue;
+        if (free[i] === 0) continue;
         const agreement = acrossX[i] * sumX + acrossY[i] * sumY;
         if (Math.abs(agreement) < least) continue;
         sumX += acrossX[i] * Math.sign(agreement);
         sumY += acrossY[i] * Math.sign(agreement);
-        taken[i] = 1;
+        free[i] = 0;
         run[count++] = i;
       }
     }
@@ -49,19 +50,19 @@ function follow(edges: EdgeMap, seed: number, taken: Uint8Array, run: Int32Array
 /** Links edges into strokes, and erases from the map those in none: texture, noise and letters. */
 export function traceStrokes(edges: EdgeMap): Stroke[] {
   const { width, strength } = edges;
-  const taken = new Uint8Array(strength.length);
+  const free = strength.slice();
   const run = new Int32Array(strength.length);
   const strokes: Stroke[] = [];
   for (let seed = 0; seed < strength.length; seed++) {
-    if (strength[seed] === 0 || taken[seed]) continue;
-    const count = follow(edges, seed, taken, run);
+    if (free[seed] === 0) continue;
+    const count = follow(edges, seed, free, run);
     if (count < SHORTEST_STROKE) {
       for (let n = 0; n < count; n++) strength[run[n]] = 0;
       continue;
     }
     const fit = new LineFit();
     for (let n = 0; n < count; n++) {
-      fit.add((run[n] % width) + 0.5, Math.floor(run[n] / width) + 0.5, strength[run[n]]);
+      fit.add((run[n] % width) + 0.5, Math.floor(run[n] / width) + 0.5, strength[run[n]] / FULL);
     }
     const line = fit.line();
     const [from, to] = [pointOn(line, -count * 0.3), pointOn(line, count * 0.3)];
