@@ -1,7 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native/pure';
 import { Directory, Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { redirectSystemPath } from '../../apps/mobile/app/+native-intent';
 import { install, launch, see, shows, tap, type, until } from './app';
@@ -57,6 +57,8 @@ describe('scanning', () => {
     await tap('Scan');
     await tap('Keep page');
     await see('1 page');
+    const say = AccessibilityInfo.announceForAccessibilityWithOptions;
+    await until(() => expect(say).toHaveBeenCalledWith('1 page', { queue: true }));
     await tap('Done');
     await see('Page 1 of 1');
 
