@@ -72,6 +72,10 @@ interface State {
   /** Shown one at a time, oldest first. */
   queue: OpenPrompt[];
   notice: OpenNotice | null;
+  /** How many always-dark screens are in front. */
+  darkScreens: number;
+  /** Makes prompts dark until the returned function is called. */
+  darken: () => () => void;
 }
 
 function createPromptStore(): StoreApi<State> {
@@ -101,6 +105,11 @@ function createPromptStore(): StoreApi<State> {
     return {
       queue: [],
       notice: null,
+      darkScreens: 0,
+      darken() {
+        set({ darkScreens: get().darkScreens + 1 });
+        return () => set({ darkScreens: get().darkScreens - 1 });
+      },
       prompts: {
         confirm: async (confirmation) =>
           (await open({ kind: 'confirm', ...confirmation })) !== null,

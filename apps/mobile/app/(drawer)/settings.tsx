@@ -47,12 +47,14 @@ export default function SettingsRoute(): ReactNode {
             setting="defaultFormat"
             label={words.format}
             values={strings.export.formats}
+            details={words.formatDetails}
             icon="file-document-outline"
           />
           <ChoiceRow
             setting="defaultQuality"
             label={words.quality}
             values={strings.export.qualities}
+            details={words.qualityDetails}
             icon="tune-variant"
           />
         </SettingsGroup>

@@ -2,7 +2,7 @@ import { FULL_FRAME } from '@flatleaf/engine/geometry/quad';
 import type { Quad } from '@flatleaf/engine/model/plane';
 import type { Look } from '@flatleaf/engine/model/sheet';
 import { useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { usePrompts } from '../../context/PromptsContext';
 import { useAdjusting, type Opening } from '../../hooks/useAdjusting';
@@ -19,6 +19,7 @@ import { ChipGroup } from '../ui/ChipGroup';
 import { layout } from '../ui/layout';
 import { ToolScreen } from '../ui/ToolScreen';
 import { useModal } from '../ui/useModal';
+import { useRoom } from '../ui/useRoom';
 import { FilterStrip } from './FilterStrip';
 import { OutlineEditor } from './OutlineEditor';
 import { ResultPreview } from './ResultPreview';
@@ -41,7 +42,6 @@ const LOOKS: Record<Page['origin'], Look[]> = {
   photo: [...FILTERS],
   pdf: ['untouched', ...FILTERS.slice(1)],
 };
-const TALL_SCREEN = 700;
 
 /** Android takes a drag that starts within about 30 points of the screen's side for Back. */
 const HANDLE_ROOM = Platform.OS === 'android' ? sizes.target : sizes.target / 2;
@@ -58,7 +58,7 @@ export function AdjustScreen({
   ...opening
 }: Props): ReactNode {
   const { toast, showError } = usePrompts();
-  const tall = useWindowDimensions().height >= TALL_SCREEN;
+  const { tall } = useRoom();
   const [sideIndex, setSideIndex] = useState(0);
   const [previewing, setPreviewing] = useState(false);
   const { verdict, changed, side, change, outline, rotate, setDragging } = useAdjusting(

@@ -10,7 +10,7 @@ import type { ScanSession } from '../../lib/features/capture/session';
 import type { Watcher } from '../../lib/features/capture/watcher';
 import { strings } from '../../lib/i18n';
 import { thump } from '../../lib/platform/haptics';
-import { fixedColours } from '../../lib/theme/tokens';
+import { fixedColours, sizes } from '../../lib/theme/tokens';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -189,7 +189,12 @@ export function CameraScreen({
 }
 
 const styles = StyleSheet.create({
-  top: { minHeight: 57, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 5 },
+  top: {
+    minHeight: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 5,
+  },
   notice: { paddingTop: 0, paddingBottom: 8 },
   dimmed: { backgroundColor: fixedColours.scrim },
   bottom: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingTop: 6, paddingBottom: 12 },

@@ -1,13 +1,14 @@
-import { Stack, useIsFocused, useNavigation } from 'expo-router';
+import { Stack, useFocusEffect, useIsFocused, useNavigation } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 
 import { AppearanceProvider } from '../../context/AppearanceContext';
 import { useCovered } from '../../context/CoveredContext';
+import { usePromptState } from '../../context/PromptsContext';
 
 type Props = { children: ReactNode };
 
-/** The camera and Crop/adjust are dark whatever the appearance. */
+/** The camera and Crop/adjust are dark whatever the appearance, and so are their prompts. */
 export function Darkroom({ children }: Props): ReactNode {
   const [focused, covered] = [useIsFocused(), useCovered()];
 
@@ -18,6 +19,7 @@ export function Darkroom({ children }: Props): ReactNode {
     return () => outer?.setOptions({ gestureEnabled: true });
   }, [outer]);
 
+  useFocusEffect(usePromptState(({ darken }) => darken));
   return (
     <AppearanceProvider choice="dark">
       <Stack.Screen options={{ gestureEnabled: false }} />

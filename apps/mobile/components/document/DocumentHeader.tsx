@@ -45,12 +45,7 @@ export function DocumentHeader({ index, onShare }: Props): ReactNode {
           style={StyleSheet.absoluteFill}
         />
       </View>
-      <Button
-        icon="share-variant"
-        label={words.tools.share}
-        onPress={onShare}
-        style={styles.share}
-      />
+      <Button variant="compact" icon="share-variant" label={words.tools.share} onPress={onShare} />
     </HeaderBar>
   );
 }
@@ -65,5 +60,4 @@ const styles = StyleSheet.create({
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   title: { flexShrink: 1 },
-  share: { gap: 6, marginRight: 5, paddingVertical: 0, paddingHorizontal: 12 },
 });

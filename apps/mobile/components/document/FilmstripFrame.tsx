@@ -4,6 +4,7 @@ import { usePalette } from '../../context/AppearanceContext';
 import type { Page } from '../../lib/features/documents/types';
 import { strings } from '../../lib/i18n';
 import { palettes, radii } from '../../lib/theme/tokens';
+import { MarksLayer } from '../page/MarksLayer';
 import { PagePicture } from '../page/PagePicture';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
@@ -32,7 +33,9 @@ export const FilmstripFrame = memo(function FilmstripFrame({
       style={styles.frame}
     >
       <View style={[layout.centre, styles.ring, current && { borderColor: tones.brand.accent }]}>
-        <PagePicture page={page} bounds={PICTURE} />
+        <PagePicture page={page} bounds={PICTURE}>
+          {(size) => <MarksLayer marks={page.marks} size={size} />}
+        </PagePicture>
         {page.status !== 'ready' && (
           <View style={styles.status}>
             <Icon

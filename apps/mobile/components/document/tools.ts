@@ -83,7 +83,7 @@ export const documentTools: DocumentTool[] = [
 
 export const pageSources: Option<'camera' | 'pdf'>[] = [
   { value: 'camera', label: strings.document.fromCamera, icon: 'camera-outline' },
-  { value: 'pdf', label: strings.intake.importPdf, icon: 'file-pdf-box' },
+  { value: 'pdf', label: strings.intake.importPdf, icon: 'file-upload-outline' },
 ];
 
 /** What Delete offers. An only page goes with its document. */

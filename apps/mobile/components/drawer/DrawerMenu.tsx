@@ -11,6 +11,7 @@ import { layout } from '../ui/layout';
 import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
 import { Underlay } from '../ui/Underlay';
+import { useRoom } from '../ui/useRoom';
 import { destinations } from './destinations';
 import { DrawerRow } from './DrawerRow';
 
@@ -20,8 +21,9 @@ export function DrawerMenu({ onClose }: Props): ReactNode {
   const { hairline } = usePalette();
   const path = usePathname();
   const closed = useDrawerStatus() === 'closed';
+  const { wide } = useRoom();
   return (
-    <Underlay covered={closed}>
+    <Underlay covered={closed && !wide}>
       <SafeAreaView role="navigation" edges={['top', 'bottom', 'left']} style={layout.fill}>
         <View style={[layout.row, styles.brand, { borderColor: hairline }]}>
           <Logo size={42} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Tone } from '../../lib/theme/tokens';
 import { ChipGroup } from '../ui/ChipGroup';
+import { optionsOf } from '../ui/optionsOf';
 import { OptionLine } from './OptionLine';
 
 type Props<Value extends string> = {
@@ -13,10 +14,9 @@ type Props<Value extends string> = {
 };
 
 export function ChoiceLine<Value extends string>({ names, ...group }: Props<Value>): ReactNode {
-  const options = (Object.keys(names) as Value[]).map((value) => ({ value, label: names[value] }));
   return (
     <OptionLine label={group.label}>
-      <ChipGroup hideLabel options={options} {...group} />
+      <ChipGroup hideLabel stretch options={optionsOf(names)} {...group} />
     </OptionLine>
   );
 }

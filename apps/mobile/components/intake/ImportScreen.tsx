@@ -41,7 +41,7 @@ export function ImportScreen(): ReactNode {
     <ToolScreen
       title={words.importPdf}
       subtitle={words.subtitle}
-      icon="file-pdf-box"
+      icon="file-upload-outline"
       footer={footer}
     >
       {error && <Banner tone="danger" message={explain(error)} />}

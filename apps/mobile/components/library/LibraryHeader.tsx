@@ -18,7 +18,7 @@ export function LibraryHeader({ count, folder, onSearch }: Props): ReactNode {
         count > 0 && (
           <>
             <IconButton
-              icon="file-pdf-box"
+              icon="file-upload-outline"
               label={strings.intake.importPdf}
               onPress={() => importPdf()}
             />

@@ -25,7 +25,7 @@ export function LibraryPlaceholder({
         <EmptyState icon="line-scan" title={strings.common.tagline} message={strings.library.empty}>
           <Button
             variant="quiet"
-            icon="file-pdf-box"
+            icon="file-upload-outline"
             label={strings.intake.importPdf}
             onPress={importPdf}
           />

@@ -36,12 +36,12 @@ export function MarkupScreen({ draft, tools, children, ...header }: Props): Reac
 
   const saveButton = (
     <Button
+      variant="compact"
       label={strings.common.save}
       tone={header.tone}
       busy={busy}
       disabled={!draft.changed}
       onPress={() => run(() => draft.save().then(() => setSaved(true)))}
-      style={styles.save}
     />
   );
   return (
@@ -55,6 +55,5 @@ export function MarkupScreen({ draft, tools, children, ...header }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  save: { paddingVertical: 0, marginRight: 6 },
   frozen: { pointerEvents: 'none' },
 });

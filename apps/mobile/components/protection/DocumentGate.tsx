@@ -1,9 +1,12 @@
+import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { OpenDocumentContext } from '../../context/OpenDocumentContext';
 import { useServices } from '../../context/ServicesContext';
 import { useDocument } from '../../hooks/useDocuments';
+import { DocumentMissingError } from '../../lib/features/documents/errors';
 import { strings } from '../../lib/i18n';
+import { Button } from '../ui/Button';
 import { ErrorState } from '../ui/ErrorState';
 import { LoadingState } from '../ui/LoadingState';
 import { Screen } from '../ui/Screen';
@@ -29,8 +32,14 @@ export function DocumentGate({ id, children }: Props): ReactNode {
         <ErrorState
           title={strings.storage.cannotOpen}
           error={error}
-          onRetry={() => void refetch()}
-        />
+          onRetry={error instanceof DocumentMissingError ? undefined : () => void refetch()}
+        >
+          <Button
+            variant="quiet"
+            label={strings.storage.toLibrary}
+            onPress={() => router.dismissTo('/')}
+          />
+        </ErrorState>
       </ToolScreen>
     );
   }

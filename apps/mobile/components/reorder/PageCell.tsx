@@ -5,6 +5,7 @@ import type { Page } from '../../lib/features/documents/types';
 import { strings } from '../../lib/i18n';
 import { radii } from '../../lib/theme/tokens';
 import { PageStatus } from '../document/PageStatus';
+import { MarksLayer } from '../page/MarksLayer';
 import { PagePicture } from '../page/PagePicture';
 import { layout } from '../ui/layout';
 import { SelectionMark } from '../ui/SelectionMark';
@@ -48,7 +49,11 @@ export const PageCell = memo(function PageCell({
       style={[styles.cell, paint, { height }]}
     >
       <View style={[layout.centre, bounds]}>
-        {near && <PagePicture page={page} bounds={bounds} />}
+        {near && (
+          <PagePicture page={page} bounds={bounds}>
+            {(size) => <MarksLayer marks={page.marks} size={size} />}
+          </PagePicture>
+        )}
       </View>
       <Text
         maxFontSizeMultiplier={1.3}

@@ -13,6 +13,7 @@ type Props<Name extends Setting> = {
   setting: Name;
   label: string;
   values: Record<Preferences[Name], string>;
+  details?: Record<Preferences[Name], string>;
   icon: IconName;
   tone?: Tone;
 };
@@ -20,6 +21,7 @@ type Props<Name extends Setting> = {
 export function ChoiceRow<Name extends Setting>({
   setting,
   values,
+  details,
   ...row
 }: Props<Name>): ReactNode {
   const selected = usePreferences()[setting];
@@ -27,7 +29,11 @@ export function ChoiceRow<Name extends Setting>({
   const { choose } = usePrompts();
 
   async function pick(): Promise<void> {
-    const chosen = await choose({ title: row.label, options: optionsOf(values), selected });
+    const chosen = await choose({
+      title: row.label,
+      options: optionsOf(values, details),
+      selected,
+    });
     if (chosen) change({ [setting]: chosen });
   }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePalette } from '../../context/AppearanceContext';
+import { usePromptState } from '../../context/PromptsContext';
 import { strings } from '../../lib/i18n';
 import type { IconName, Tone } from '../../lib/theme/tokens';
 import { Icon } from './Icon';
@@ -8,6 +9,7 @@ import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 import { Tile } from './Tile';
 import { Touchable } from './Touchable';
+import { useRoom } from './useRoom';
 
 export interface BarAction {
   label: string;
@@ -23,16 +25,15 @@ type Props = { label: string; actions: BarAction[]; busy?: boolean };
 
 const NARROWEST = 64;
 const WIDEST = 104;
-/** A screen at least this tall can spare a second row. */
-const TALL = 720;
 
 /** Shows every action at once where there is room. Elsewhere it scrolls, with one cut off to say so. */
 export function ActionBar({ label, actions, busy }: Props): ReactNode {
   const { hairline, tones } = usePalette();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const { tall } = useRoom();
+  const asking = usePromptState(({ queue }) => queue.length > 0);
   const fitting = Math.floor(width / (NARROWEST * fontScale));
-  const perRow =
-    actions.length > fitting && height >= TALL ? Math.ceil(actions.length / 2) : actions.length;
+  const perRow = actions.length > fitting && tall ? Math.ceil(actions.length / 2) : actions.length;
   const scrolls = perRow > fitting;
   const cell = Math.floor(
     scrolls ? width / (fitting - 0.5) : Math.min(width / perRow, WIDEST * fontScale),
@@ -51,7 +52,7 @@ export function ActionBar({ label, actions, busy }: Props): ReactNode {
           <Icon name="crown" size={14} colour={tones.premium.accent} />
         </View>
       )}
-      <Text variant="caption" weight={500} centred style={{ width: cell + 8 }}>
+      <Text variant="caption" weight={500} centred style={styles.label}>
         {action.label}
       </Text>
     </Touchable>
@@ -65,7 +66,7 @@ export function ActionBar({ label, actions, busy }: Props): ReactNode {
       ) : (
         <View style={[styles.rows, { width: cell * perRow + 1 }]}>{buttons}</View>
       )}
-      {busy && (
+      {busy && !asking && (
         <View style={styles.progress}>
           <ProgressBar label={strings.common.loading} height={3} />
         </View>
@@ -78,6 +79,7 @@ const styles = StyleSheet.create({
   bar: { paddingVertical: 5, borderTopWidth: 1, overflow: 'hidden' },
   rows: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'center' },
   action: { alignItems: 'center', gap: 4, paddingVertical: 5 },
+  label: { marginHorizontal: -4 },
   crown: { position: 'absolute', top: 0, left: '50%', marginLeft: 9 },
   progress: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePalette } from '../../context/AppearanceContext';
 import { fixedColours, radii, type IconName, type Tone } from '../../lib/theme/tokens';
 import { Icon } from './Icon';
@@ -9,7 +9,8 @@ import { Touchable } from './Touchable';
 type Props = {
   label: string;
   onPress: () => void;
-  variant?: 'main' | 'outline' | 'quiet';
+  /** `compact` is a header's main button, drawn smaller than it is to the touch. */
+  variant?: 'main' | 'compact' | 'outline' | 'quiet';
   tone?: Tone;
   icon?: IconName;
   busy?: boolean;
@@ -30,16 +31,13 @@ export function Button({
   ...rest
 }: Props): ReactNode {
   const colours = usePalette().tones[tone];
-  const ink = variant === 'main' ? fixedColours.onSolid : colours.text;
-  const paint = variant === 'main' ? { backgroundColor: colours.solid } : { borderColor: ink };
-  return (
-    <Touchable
-      {...rest}
-      aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={() => onPress()}
-      style={[styles.button, styles[variant], paint, style]}
-    >
+  const compact = variant === 'compact';
+  const filled = compact || variant === 'main';
+  const ink = filled ? fixedColours.onSolid : colours.text;
+  const paint = filled ? { backgroundColor: colours.solid } : { borderColor: ink };
+  const face = [styles.button, styles[variant], paint];
+  const content = (
+    <>
       {busy ? (
         <ActivityIndicator aria-hidden color={ink} />
       ) : (
@@ -48,6 +46,17 @@ export function Button({
       <Text weight={700} colour={ink} centred style={styles.label}>
         {label}
       </Text>
+    </>
+  );
+  return (
+    <Touchable
+      {...rest}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[!compact && face, style]}
+    >
+      {compact ? <View style={face}>{content}</View> : content}
     </Touchable>
   );
 }
@@ -61,6 +70,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   main: { paddingHorizontal: 16, paddingVertical: 14 },
+  compact: { minHeight: 36, gap: 6, margin: 4, paddingHorizontal: 12, borderRadius: radii.row },
   outline: { paddingHorizontal: 14, paddingVertical: 12.5, borderWidth: 1.5 },
   quiet: { paddingHorizontal: 12 },
   label: { flexShrink: 1 },

@@ -9,6 +9,8 @@ type Props<Value> = {
   label: string;
   /** Keeps the label for screen readers only. */
   hideLabel?: boolean;
+  /** Shares the whole width among the chips. */
+  stretch?: boolean;
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
@@ -19,6 +21,7 @@ type Props<Value> = {
 export function ChipGroup<Value>({
   label,
   hideLabel,
+  stretch,
   options,
   value,
   onChange,
@@ -43,6 +46,7 @@ export function ChipGroup<Value>({
             chosen={option.value === value}
             disabled={disabled || option.disabled}
             onPress={() => onChange(option.value)}
+            style={stretch && styles.stretched}
           />
         ))}
       </View>
@@ -52,4 +56,5 @@ export function ChipGroup<Value>({
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  stretched: { flexGrow: 1, minWidth: 64 },
 });

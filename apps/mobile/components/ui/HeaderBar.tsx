@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/AppearanceContext';
+import { sizes } from '../../lib/theme/tokens';
 
 type Props = { children: ReactNode };
 
@@ -11,7 +12,7 @@ export function HeaderBar({ children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: 57,
+    minHeight: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
     padding: 5,

@@ -5,21 +5,25 @@ import { usePalette } from '../../context/AppearanceContext';
 import { fixedColours, radii, type IconName, type Tone } from '../../lib/theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useRoom } from './useRoom';
 
 type Props = { icon: IconName; title: string; message: string; tone?: Tone };
 
 export function Hero({ icon, title, message, tone = 'brand' }: Props): ReactNode {
   const { solid } = usePalette().tones[tone];
+  const { tall } = useRoom();
   return (
     <LinearGradient
       colors={fixedColours.shade}
       start={[0, 0]}
       end={[1, 1]}
-      style={[styles.hero, { backgroundColor: solid }]}
+      style={[styles.hero, !tall && styles.low, { backgroundColor: solid }]}
     >
-      <View style={styles.emblem}>
-        <Icon name={icon} size={32} colour={fixedColours.onSolid} />
-      </View>
+      {tall && (
+        <View style={styles.emblem}>
+          <Icon name={icon} size={32} colour={fixedColours.onSolid} />
+        </View>
+      )}
       <Text variant="title" colour={fixedColours.onSolid} centred>
         {title}
       </Text>
@@ -32,6 +36,7 @@ export function Hero({ icon, title, message, tone = 'brand' }: Props): ReactNode
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: 6, padding: 24, borderRadius: radii.card, overflow: 'hidden' },
+  low: { gap: 2, padding: 16 },
   emblem: {
     marginBottom: 6,
     padding: 12,

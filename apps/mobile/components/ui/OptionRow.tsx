@@ -18,7 +18,7 @@ type Props = {
 
 export function OptionRow({ option, chosen, onPress }: Props): ReactNode {
   const { tones } = usePalette();
-  const { label, detail, icon, tone, badge, disabled } = option;
+  const { label, detail, icon, tone, badge, badgeTone = tone, disabled } = option;
   return (
     <Touchable
       role={chosen === undefined ? 'button' : 'radio'}
@@ -32,10 +32,17 @@ export function OptionRow({ option, chosen, onPress }: Props): ReactNode {
         title={label}
         detail={detail}
         variant="row"
+        numberOfLines={2}
         weight={chosen ? 600 : 400}
         tone={tone === 'danger' ? tone : undefined}
       />
-      {badge ? <Badge label={badge} tone={option.badgeTone ?? tone} /> : null}
+      {badge ? (
+        <Badge
+          label={badge}
+          tone={badgeTone}
+          icon={badgeTone === 'premium' ? 'crown' : undefined}
+        />
+      ) : null}
       {chosen && <Icon name="check" size={20} colour={tones.brand.text} />}
     </Touchable>
   );

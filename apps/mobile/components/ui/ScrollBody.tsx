@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '../../lib/theme/tokens';
@@ -17,6 +17,8 @@ export function ScrollBody({ footer, children }: Props): ReactNode {
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + sizes.target}
         keyboardShouldPersistTaps="handled"
+        // In a browser, keys can scroll it only once it has the focus.
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
         style={layout.fill}
         contentContainerStyle={[layout.column, styles.content]}
       >

@@ -30,7 +30,7 @@ export function Sheet({ title, subtitle, onClose, footer, fullBleed, children }:
         label={title}
         onClose={onClose}
         position="flex-end"
-        style={[styles.sheet, fullBleed && layout.fill, { paddingBottom: bottom }]}
+        style={[styles.sheet, fullBleed && styles.full, { paddingBottom: bottom }]}
       >
         <View style={styles.header}>
           <RowText
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
+  full: { flex: 1, marginTop: sizes.header },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

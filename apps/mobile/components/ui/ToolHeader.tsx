@@ -49,5 +49,5 @@ export function ToolHeader({
 
 const styles = StyleSheet.create({
   identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 2 },
-  titles: { flex: 1 },
+  titles: { flex: 1, marginRight: 8 },
 });

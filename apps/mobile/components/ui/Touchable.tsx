@@ -12,7 +12,7 @@ import { sizes } from '../../lib/theme/tokens';
 
 type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
-/** Whatever can be tapped: large enough for a thumb, and dimmed while pressed or disabled. */
+/** Whatever can be tapped: large enough for a thumb, and dimmed while hovered, pressed or disabled. */
 export function Touchable({ role = 'button', style, ...rest }: Props): ReactNode {
   // Left to itself, a browser presses only buttons on Space: not switches, radios or checkboxes.
   const keys = Platform.OS === 'web' &&
@@ -28,10 +28,11 @@ export function Touchable({ role = 'button', style, ...rest }: Props): ReactNode
       role={role}
       {...keys}
       {...rest}
-      style={({ pressed }) => [
+      style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         styles.target,
         rest.disabled && styles.disabled,
         style,
+        hovered && !rest.disabled && styles.hovered,
         pressed && styles.pressed,
       ]}
     />
@@ -40,6 +41,7 @@ export function Touchable({ role = 'button', style, ...rest }: Props): ReactNode
 
 const styles = StyleSheet.create({
   target: { minWidth: sizes.target, minHeight: sizes.target },
+  hovered: { filter: 'brightness(0.96)' },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.45 },
 });

@@ -5,6 +5,7 @@ export const storage = {
   locked: 'This document is locked. Unlock it and try again.',
   missing: 'This document is no longer here.',
   cannotOpen: 'Cannot open this document',
+  toLibrary: 'Go to the Library',
   crashed: 'Flatleaf hit a snag. Your documents are safe.',
   pageMissing: 'This page is no longer in the document.',
   pictureMissing: 'This image cannot be shown',

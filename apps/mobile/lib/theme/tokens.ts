@@ -124,7 +124,7 @@ export const typeScale = {
 
 export const radii = { sheet: 20, card: 12, row: 10, chip: 8, badge: 6 } as const;
 
-export const sizes = { gutter: 16, target: 44, form: 560 } as const;
+export const sizes = { gutter: 16, target: 44, header: 57, form: 560 } as const;
 
 export const shadows = {
   card: '0 1px 4px rgba(15, 23, 42, 0.05)',
