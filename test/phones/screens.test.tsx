@@ -1,6 +1,9 @@
-import { expect, it } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { screen } from '@testing-library/react-native/pure';
+import * as FileSystem from 'expo-file-system';
+import { Image } from 'expo-image';
 
+import { createLibrary } from '../../apps/mobile/lib/features/documents/library';
 import { install, launch, routeFiles, until } from './app';
 
 // Jest's phone has its text at twice the usual size, which leaves the Library one column.
@@ -50,4 +53,29 @@ it.each(Object.entries(LANDMARKS))('opens %s', async (path, landmark) => {
     screen.queryAllByDisplayValue,
   ];
   await until(() => expect(queries.some((query) => query(landmark).length > 0)).toBe(true));
+});
+
+it('shows every page after an update has moved the app’s folder', async () => {
+  const { Directory, File, Paths } = FileSystem;
+  const before = await install();
+  const id = await outside.addDocument(before.library, { pages: 2 });
+
+  const moved = new Directory(Paths.cache, 'after-the-update');
+  moved.create();
+  for (const entry of Paths.document.list()) await entry.move(moved);
+  const lookUp = jest.spyOn(Paths, 'document', 'get').mockReturnValue(moved);
+  const device = { ...before };
+  // The next start loads the adapter afresh, over the same disk.
+  jest.doMock('expo-file-system', () => FileSystem);
+  jest.isolateModules(() => {
+    device.files = jest.requireActual('../../apps/mobile/lib/platform/files').files;
+  });
+  lookUp.mockRestore();
+
+  await launch({ ...device, library: createLibrary(device) }, `/document/${id}`);
+  const pictures = () => screen.UNSAFE_queryAllByType(Image).map(({ props }) => props.source.uri);
+  // Two pages and their thumbnails.
+  await until(() => expect(new Set(pictures()).size).toBe(4));
+  expect(pictures().filter((uri) => !new File(uri).exists)).toEqual([]);
+  expect(Paths.document.list()).toEqual([]);
 });
