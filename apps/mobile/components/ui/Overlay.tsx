@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../context/AppearanceContext';
+import { useDeliberatePress } from '../../hooks/useDeliberatePress';
 import { fixedColours } from '../../lib/theme/tokens';
 import { layout } from './layout';
 import { useModal } from './useModal';
@@ -30,6 +31,7 @@ export function Overlay({ label, onClose, firm, position, style, children }: Pro
   const { page, hairline } = usePalette();
   const { top } = useSafeAreaInsets();
   const panel = useModal(onClose);
+  const dismiss = useDeliberatePress(() => onClose());
   const still = useReducedMotion();
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
@@ -42,7 +44,7 @@ export function Overlay({ label, onClose, firm, position, style, children }: Pro
             aria-hidden
             tabIndex={-1}
             disabled={firm}
-            onPress={() => onClose()}
+            onPress={dismiss}
             style={StyleSheet.absoluteFill}
           />
           <View

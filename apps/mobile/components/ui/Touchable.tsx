@@ -8,12 +8,14 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useDeliberatePress } from '../../hooks/useDeliberatePress';
 import { sizes } from '../../lib/theme/tokens';
 
 type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
 /** Whatever can be tapped: large enough for a thumb, and dimmed while hovered, pressed or disabled. */
 export function Touchable({ role = 'button', style, ...rest }: Props): ReactNode {
+  const press = useDeliberatePress(rest.onPress);
   // Left to itself, a browser presses only buttons on Space: not switches, radios or checkboxes.
   const keys = Platform.OS === 'web' &&
     role !== 'button' && {
@@ -28,6 +30,7 @@ export function Touchable({ role = 'button', style, ...rest }: Props): ReactNode
       role={role}
       {...keys}
       {...rest}
+      onPress={press}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         styles.target,
         rest.disabled && styles.disabled,
