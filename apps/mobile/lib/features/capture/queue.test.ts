@@ -180,3 +180,16 @@ test('a disk that fills during an import keeps the earlier pages, and every copy
   expect(await pagesOf(await session.tray.settled())).toHaveLength(2);
   expect(discard).toHaveBeenCalledTimes(4);
 });
+
+test('a new scan does not wait for the rest of another document’s batch', async () => {
+  const { open, before, reached } = gate('findOutline');
+  const { library, queue, addPending, pagesOf } = start(bootDevice(), before);
+  const batch = await addPending(12);
+  const finishing = queue.resume();
+  await reached(2);
+  const single = queue.finish(library.open(await addPending(1)));
+  open();
+  await single;
+  expect((await pagesOf(batch)).at(-3).status).toBe('pending');
+  await finishing;
+});

@@ -71,19 +71,24 @@ export class PageQueue {
   async finish(door: Door): Promise<void> {
     for (;;) {
       const scan = await door.load().catch(unlessOutOfReach);
-      const pending = scan?.pages.filter(({ status }) => status === 'pending') ?? [];
+      const pending = (scan?.pages ?? []).flatMap(({ id, status }, position) =>
+        status === 'pending' ? [this.enqueue(door, id, position)] : [],
+      );
       if (pending.length === 0) return;
-      await Promise.all(pending.map(({ id }) => this.enqueue(door, id)));
+      await Promise.all(pending);
     }
   }
 
-  private enqueue(door: Door, pageId: string): Promise<void> {
+  /** Early pages go first, so that a new scan does not wait for another document's long batch. */
+  private enqueue(door: Door, pageId: string, position: number): Promise<void> {
     const name = `page/${door.id}/${pageId}`;
     const work =
       this.queued.get(name) ??
       this.workers
-        .runExclusive(() =>
-          this.parts.coordinator.exclusively(name, () => this.process(door, pageId)),
+        .runExclusive(
+          () => this.parts.coordinator.exclusively(name, () => this.process(door, pageId)),
+          1,
+          -position,
         )
         .catch(unlessOutOfReach)
         .catch((error: unknown) => {
