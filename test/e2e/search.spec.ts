@@ -57,3 +57,9 @@ test('once locked, a document is found by title only and its text is in no store
   const leaks = await findLeaks(page, ['Okonkwo']);
   expect(leaks.filter((name) => !anotherDocument.test(name))).toEqual([]);
 });
+
+test('each page that a search found can be opened from its result', async ({ page }) => {
+  await field(page).fill('t');
+  await button(page, 'Page 2').click();
+  await expect(page.getByText('Page 2 of 2')).toBeVisible();
+});

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../context/AppearanceContext';
-import { bestPageId, type Hit } from '../../lib/features/search/searchIndex';
+import { bestPages, type Hit } from '../../lib/features/search/searchIndex';
 import { strings } from '../../lib/i18n';
 import { CoverPicture } from '../library/CoverPicture';
 import { Card } from '../ui/Card';
@@ -11,6 +11,7 @@ import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { FoundPages } from './FoundPages';
 import { Snippet } from './Snippet';
 
 type Props = Hit & { terms: string[] };
@@ -18,14 +19,16 @@ type Props = Hit & { terms: string[] };
 export const HitRow = memo(function HitRow({ summary, pages, terms }: Props): ReactNode {
   const { secondary } = usePalette();
   const { id, title, pageCount, updatedAt } = summary;
-  const page = bestPageId(pages, terms);
-  const params = page ? { id, page, find: terms.join(' ') } : { id };
+  const found = bestPages(pages, terms);
+  const best = found.at(0)?.id;
+  const open = (page?: string): void =>
+    router.navigate({
+      pathname: '/document/[id]',
+      params: page ? { id, page, find: terms.join(' ') } : { id },
+    });
   return (
     <Card>
-      <Touchable
-        onPress={() => router.navigate({ pathname: '/document/[id]', params })}
-        style={[layout.row, styles.row]}
-      >
+      <Touchable onPress={() => open(best)} style={[layout.row, styles.row]}>
         <CoverPicture summary={summary} />
         <View style={layout.fill}>
           <Text weight={600} numberOfLines={2}>
@@ -34,10 +37,11 @@ export const HitRow = memo(function HitRow({ summary, pages, terms }: Props): Re
           <Text variant="detail" tone="secondary">
             {strings.library.details(pageCount, updatedAt)}
           </Text>
-          {page && <Snippet documentId={id} pageId={page} terms={terms} />}
+          {best && <Snippet documentId={id} pageId={best} terms={terms} />}
         </View>
         <Icon name="chevron-right" size={18} colour={secondary} />
       </Touchable>
+      {found.length > 1 && <FoundPages pages={found} onOpen={open} />}
     </Card>
   );
 });

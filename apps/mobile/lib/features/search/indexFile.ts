@@ -11,12 +11,12 @@ import { piecesOf } from './match';
 // A document's searchable text is one file in its own folder. Every change sweeps that file before
 // it writes its record, so wherever the app is killed, no text outlasts a lock, a redaction or a purge.
 
-/** Raise it when `piecesOf` changes, and every file is made again. */
-const FORMAT = 2;
+/** Raise it when the schema or `piecesOf` changes, and every file is made again. */
+const FORMAT = 3;
 
 const indexSchema = z.object({
   format: z.literal(FORMAT),
-  pages: z.array(z.object({ id: z.string(), text: z.string() })),
+  pages: z.array(z.object({ id: z.string(), number: z.number(), text: z.string() })),
 });
 export type IndexedPage = z.infer<typeof indexSchema>['pages'][number];
 
@@ -30,10 +30,11 @@ export function hasSearchableText(summary: DocumentSummary): boolean {
 async function rebuild(library: Library, summary: DocumentSummary): Promise<IndexedPage[]> {
   const door = library.open(summary.id);
   const pages: IndexedPage[] = [];
-  for (const page of (await door.load()).pages) {
+  for (const [index, page] of (await door.load()).pages.entries()) {
     // A damaged page says so in the Text view, and must not hide the others from a search.
     const words = await readWords(door, page).catch(logFault);
-    if (words?.length) pages.push({ id: page.id, text: piecesOf(words).join('') });
+    if (words?.length)
+      pages.push({ id: page.id, number: index + 1, text: piecesOf(words).join('') });
   }
   // On a full disk the search still works, from memory.
   await library.shelf

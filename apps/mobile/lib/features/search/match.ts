@@ -27,8 +27,21 @@ export function searchable(text: string): string {
     .replace(NUMBER_MARK, '/');
 }
 
+/** Between an amount and a currency that is typed against it, as in RM14.10 or 14,10zł. */
+const BESIDE_AMOUNT = /(?<=\b[a-z]{1,3})(?=\d+\/\d)|(?<=\d\/\d\d)(?=[a-z]{1,3}\b)/g;
+
 export function termsOf(query: string): string[] {
-  return searchable(query).split(/\s+/).filter(Boolean);
+  return searchable(query).replace(BESIDE_AMOUNT, ' ').split(/\s+/).filter(Boolean);
+}
+
+const LETTER_OR_DIGIT = /[\p{L}\d]/u;
+
+/** Whether searchable text has the term other than inside a longer word or number. */
+export function standsAlone(term: string, text: string): boolean {
+  for (let at = text.indexOf(term); at >= 0; at = text.indexOf(term, at + 1)) {
+    if (!LETTER_OR_DIGIT.test(text.charAt(at - 1) + text.charAt(at + term.length))) return true;
+  }
+  return false;
 }
 
 /** The terms side by side, as they would stand in a page's searchable text. */

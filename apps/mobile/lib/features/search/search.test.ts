@@ -7,7 +7,7 @@ import { addDocument, keyEngine, wordsOf } from '../../../../../test/support/doc
 import { createLibrary } from '../documents/library';
 import { makeSeal } from '../protection/seal';
 import { matchingWords, snippetOf, termsOf } from './match';
-import { bestPageId, SearchIndex } from './searchIndex';
+import { bestPages, SearchIndex } from './searchIndex';
 
 const tiny = (text) => ({ text, drawing: { longEdge: 100 } });
 
@@ -46,6 +46,9 @@ describe('matching', () => {
     ['Summe 1.234,50 €', '€1,234.50', '1.234,50'],
     ['total 1 234,50 dû', '1234.50', '1 234,50'],
     ['1 item 1234.50', '1\u202f234,50', '1234.50'],
+    ['TOTAL RM 14.10', 'RM14.10', 'RM 14.10'],
+    ['TOTAL RM14.10', 'RM14.10', 'RM14.10'],
+    ['suma 14,10 zł', '14,10zł', '14,10 zł'],
     ['Suite 900 in 1900', '9.00', ''],
     ['quantity 2 9.00', '29.00', ''],
     ['on 12.03.2027 at', '12/03/2027', '12.03.2027'],
@@ -83,7 +86,18 @@ describe('the index', () => {
     expect(await titles(library, 'rentx', index)).toEqual([]);
     expect(await titles(library, 'lease nothing fee', index)).toEqual(['Lease']);
     const [hit] = await search(library, 'late rent', index);
-    expect(bestPageId(hit.pages, ['late', 'rent'])).toBe((await library.details(id)).pageOrder[2]);
+    const { pageOrder } = await library.details(id);
+    expect(bestPages(hit.pages, ['late', 'rent'])).toMatchObject([
+      { id: pageOrder[2], number: 3 },
+      { id: pageOrder[0], number: 1 },
+    ]);
+  });
+
+  it('puts the page with an amount itself before one that has it inside a larger amount', async () => {
+    const library = createLibrary(bootDevice());
+    await addDocument(library, { pages: ['change 14.20', 'cash 5.00', 'total 4.20'].map(tiny) });
+    const [hit] = await search(library, '4.20');
+    expect(bestPages(hit.pages, termsOf('4.20')).map(({ number }) => number)).toEqual([3, 1]);
   });
 
   it('outlasts a restart, and is made again when it is cut short', async () => {

@@ -2,7 +2,7 @@ import { logFault } from '../../platform/log';
 import type { Library } from '../documents/library';
 import type { DocumentSummary } from '../documents/summary';
 import { hasSearchableText, indexedPages, type IndexedPage } from './indexFile';
-import { phraseOf, searchable } from './match';
+import { phraseOf, searchable, standsAlone } from './match';
 
 /** More would keep the snippets and pictures of the first hits waiting for the disk. */
 const LOADED_AT_ONCE = 50;
@@ -83,10 +83,20 @@ export class SearchIndex {
   }
 }
 
-/** The first page with the terms as a phrase, or else the first with the most of them. */
-export function bestPageId(pages: IndexedPage[], terms: string[]): string | null {
-  const wanted = terms.length > 1 ? [phraseOf(terms), ...terms] : terms;
-  const scores = pages.map(({ text }) => wanted.filter((each) => text.includes(each)).length);
-  const best = Math.max(0, ...scores);
-  return best > 0 ? pages[scores.indexOf(best)].id : null;
+/**
+ * The pages with the most of the terms. Those that have them as a phrase come first, and then those
+ * where they stand alone, so that 4.20 leads to 4.20 before 14.20.
+ */
+export function bestPages(pages: IndexedPage[], terms: string[]): IndexedPage[] {
+  const counts = pages.map(({ text }) => terms.filter((term) => text.includes(term)).length);
+  const most = Math.max(1, ...counts);
+  const phrase = phraseOf(terms);
+  const meritOf = ({ text }: IndexedPage): number =>
+    Number(text.includes(phrase)) * (terms.length + 1) +
+    terms.filter((term) => standsAlone(term, text)).length;
+  return pages
+    .filter((_, index) => counts[index] === most)
+    .map((page) => ({ page, merit: meritOf(page) }))
+    .sort((a, b) => b.merit - a.merit || a.page.number - b.page.number)
+    .map(({ page }) => page);
 }
