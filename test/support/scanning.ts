@@ -2,17 +2,20 @@ import { expect, type Page } from '@playwright/test';
 
 import type { Door, Page as StoredPage } from '../../apps/mobile/lib/features/documents/types';
 import { readLibrary } from './browser-storage';
+import { chooseFiles } from './choose-file';
 
-/** Picks these files, by name, with the camera's import button. */
-export async function importPhotos(page: Page, photos: Record<string, Uint8Array>): Promise<void> {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Import from photos' }).click();
+/** Picks these files, by name, with the camera's import button or the one that is named. */
+export async function importPhotos(
+  page: Page,
+  photos: Record<string, Uint8Array>,
+  buttonName = 'Import from photos',
+): Promise<void> {
   const files = Object.entries(photos).map(([name, bytes]) => ({
     name,
     mimeType: 'image/jpeg',
     buffer: Buffer.from(bytes),
   }));
-  await (await chooser).setFiles(files);
+  await chooseFiles(page, buttonName, files);
 }
 
 /** The library's only document, once none of its pages is pending. */

@@ -3,13 +3,15 @@ import { router } from 'expo-router';
 import { useOpenDocument } from '../context/OpenDocumentContext';
 import { usePrompts } from '../context/PromptsContext';
 import { useServices } from '../context/ServicesContext';
+import { filterAll } from '../lib/features/capture/adjust';
 import { movePages, removePages, splitOff, turnPages } from '../lib/features/documents/arrange';
 import { titleFrom, titleProblem } from '../lib/features/documents/title';
 import { readPosition } from '../lib/features/library/position';
 import { strings } from '../lib/i18n';
+import { useFilterMenu } from './useFilterMenu';
 
 export type PageActions = Record<
-  'rotate' | 'move' | 'split' | 'remove',
+  'rotate' | 'recolour' | 'move' | 'split' | 'remove',
   (pageIds: string[]) => Promise<void>
 >;
 
@@ -20,8 +22,19 @@ export function usePageActions(): PageActions {
   const { library } = useServices();
   const { id, title, pages } = useOpenDocument();
   const { ask, toast, showError } = usePrompts();
+  const openFilterMenu = useFilterMenu();
   return {
     rotate: (pageIds) => turnPages(library.open(id), pageIds, 90),
+
+    async recolour(pageIds) {
+      const choice = await openFilterMenu();
+      if (!choice) return;
+      await library
+        .open(id)
+        .edit((draft) =>
+          filterAll({ pages: draft.pages.filter((page) => pageIds.includes(page.id)) }, choice),
+        );
+    },
 
     async move(pageIds) {
       const last = pages.length;

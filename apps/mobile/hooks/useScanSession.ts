@@ -17,12 +17,13 @@ const words = strings.capture;
 /** Photos on their way to the next scan screen that opens. */
 export const useHandedPhotos = serviceHook((): PhotoFile[] => []);
 
-/** Makes a new document of photos that another app has shared, and discards their copies. */
-export function useScanPhotos(): (photos: PhotoFile[]) => void {
+/** Makes a new document of photos that were picked or shared, and discards their copies. */
+export function useScanPhotos(folder: string | null = null): (photos: PhotoFile[]) => void {
   const handed = useHandedPhotos();
   return (photos) => {
+    if (photos.length === 0) return;
     handed.push(...photos);
-    router.push('/scan');
+    router.push({ pathname: '/scan', params: folder === null ? {} : { folder } });
   };
 }
 

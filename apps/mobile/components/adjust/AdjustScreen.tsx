@@ -6,6 +6,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { usePrompts } from '../../context/PromptsContext';
 import { useAdjusting, type Opening } from '../../hooks/useAdjusting';
+import { usePremium } from '../../hooks/usePremium';
 import { useTask } from '../../hooks/useTask';
 import { FILTERS, type Verdict } from '../../lib/features/capture/adjust';
 import type { Page } from '../../lib/features/documents/types';
@@ -33,6 +34,8 @@ type Props = Opening & {
   reject: { icon: IconName; label: string; onPress: () => void };
   keepLabel: string;
   onKeep: (verdict: Verdict) => Promise<void>;
+  /** Offered in an import with more photos to come. */
+  onKeepAll?: (verdict: Verdict) => Promise<void>;
   onBack: (changed: boolean) => Promise<void>;
 };
 
@@ -54,10 +57,12 @@ export function AdjustScreen({
   reject,
   keepLabel,
   onKeep,
+  onKeepAll,
   onBack,
   ...opening
 }: Props): ReactNode {
   const { toast, showError } = usePrompts();
+  const { allows } = usePremium();
   const { tall } = useRoom();
   const [sideIndex, setSideIndex] = useState(0);
   const [previewing, setPreviewing] = useState(false);
@@ -140,6 +145,15 @@ export function AdjustScreen({
               onPress={() => resetOutline(FULL_FRAME)}
               style={layout.fill}
             />
+            {onKeepAll && (
+              <CaptionedButton
+                icon={allows('batch') ? 'check-all' : 'crown-outline'}
+                label={words.keepAll}
+                disabled={keeping.busy}
+                onPress={() => keeping.run(() => onKeepAll(verdict))}
+                style={layout.fill}
+              />
+            )}
           </View>
           <FilterStrip
             side={side}

@@ -88,6 +88,7 @@ export function CameraScreen({
     ...words.guidance,
     ...(mode === 'card' && (front ? words.backGuidance : words.frontGuidance)),
     ...(!auto && words.manualGuidance),
+    ...(!auto && mode === 'card' && (front ? words.manualBack : words.manualFront)),
   };
 
   return (

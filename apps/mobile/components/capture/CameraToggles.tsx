@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { usePrompts } from '../../context/PromptsContext';
-import { FILTERS } from '../../lib/features/capture/adjust';
+import { FILTER_ICONS, useFilterMenu } from '../../hooks/useFilterMenu';
 import type { FilterChoice } from '../../lib/features/documents/page';
 import { strings } from '../../lib/i18n';
-import type { IconName } from '../../lib/theme/tokens';
 import { CaptionedButton } from './CaptionedButton';
 
 type Props = {
@@ -19,13 +17,6 @@ type Props = {
 
 const words = strings.capture;
 
-const ICONS: Record<FilterChoice, IconName> = {
-  color: 'palette-outline',
-  grayscale: 'gradient-vertical',
-  bw: 'circle-half-full',
-  enhanced: 'creation-outline',
-};
-
 export function CameraToggles({
   auto,
   torch,
@@ -35,16 +26,9 @@ export function CameraToggles({
   onTorch,
   onFilter,
 }: Props): ReactNode {
-  const { choose } = usePrompts();
-
-  async function chooseFilter(): Promise<void> {
-    const options = FILTERS.map((value) => ({
-      value,
-      label: words.filters[value],
-      icon: ICONS[value],
-    }));
-    onFilter((await choose({ title: words.colourMode, options, selected: filter })) ?? filter);
-  }
+  const openFilterMenu = useFilterMenu();
+  const chooseFilter = async (): Promise<void> =>
+    onFilter((await openFilterMenu(filter)) ?? filter);
 
   return (
     <>
@@ -63,7 +47,7 @@ export function CameraToggles({
         onPress={() => onTorch(!torch)}
       />
       <CaptionedButton
-        icon={ICONS[filter]}
+        icon={FILTER_ICONS[filter]}
         label={words.shortFilters[filter]}
         aria-label={words.colourModeIs(words.filters[filter])}
         onPress={() => void chooseFilter()}

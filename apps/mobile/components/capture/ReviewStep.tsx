@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { usePrompts } from '../../context/PromptsContext';
+import { useScanActions } from '../../hooks/useScanSession';
+import type { Verdict } from '../../lib/features/capture/adjust';
 import type { Review, ScanSession } from '../../lib/features/capture/session';
 import { strings } from '../../lib/i18n';
 import { AdjustScreen } from '../adjust/AdjustScreen';
@@ -23,6 +25,8 @@ const words = strings.capture;
 export function ReviewStep({ session, review, otherPages, onRetake, onKept }: Props): ReactNode {
   const { confirm } = usePrompts();
   const { mode, filter, front, importing } = useStore(session.state);
+  const { changeMode } = useScanActions(session);
+  const moreToCome = importing && importing.number < importing.total;
 
   function subtitle(): string {
     if (mode === 'card') return front ? words.cardBack : words.cardFront;
@@ -33,7 +37,6 @@ export function ReviewStep({ session, review, otherPages, onRetake, onKept }: Pr
   }
 
   async function back(): Promise<void> {
-    const moreToCome = importing && importing.number < importing.total;
     if (!moreToCome || (await confirm(words.stopImport))) session.stop();
   }
 
@@ -48,6 +51,10 @@ export function ReviewStep({ session, review, otherPages, onRetake, onKept }: Pr
   const retake = (): void => {
     onRetake();
     review.close();
+  };
+  const keepAll = async (verdict: Verdict): Promise<void> => {
+    await changeMode('batch');
+    if (session.state.getState().mode === 'batch') await session.keep(review, verdict);
   };
   return (
     <AdjustScreen
@@ -67,6 +74,7 @@ export function ReviewStep({ session, review, otherPages, onRetake, onKept }: Pr
       onKeep={async (verdict) => {
         if (await session.keep(review, verdict)) onKept();
       }}
+      onKeepAll={moreToCome && mode !== 'card' ? keepAll : undefined}
       onBack={back}
     />
   );

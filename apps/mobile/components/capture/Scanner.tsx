@@ -1,14 +1,18 @@
+import { Mutex } from 'async-mutex';
 import { router, useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { usePrompts } from '../../context/PromptsContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useHandedPhotos, useScanActions, useScanSession } from '../../hooks/useScanSession';
 import { useTask } from '../../hooks/useTask';
 import type { Destination } from '../../lib/features/capture/tray';
 import { Watcher } from '../../lib/features/capture/watcher';
+import { strings } from '../../lib/i18n';
+import type { PhotoFile } from '../../lib/platform/album/types';
 import { goBack } from '../ui/goBack';
 import { Underlay } from '../ui/Underlay';
 import { CameraScreen } from './CameraScreen';
@@ -23,6 +27,7 @@ type Props = Destination & {
 /** The loop of camera and Crop/adjust. The camera stays mounted beneath, to be back at once. */
 export function Scanner({ earlierPages = 0, ...destination }: Props): ReactNode {
   const { engine } = useServices();
+  const { confirm } = usePrompts();
   const navigation = useNavigation();
   const session = useScanSession(destination);
   const { importPhotos, mayLeave } = useScanActions(session);
@@ -35,23 +40,38 @@ export function Scanner({ earlierPages = 0, ...destination }: Props): ReactNode 
   const [pagesAtStart] = useState(earlierPages);
   const storedPages = pagesAtStart + pageIds.length;
 
+  const [imports] = useState(() => new Mutex());
+  const importAll = (photos?: PhotoFile[]): Promise<void> =>
+    imports.runExclusive(() => importPhotos(photos));
+
   const [leaving, importing] = [useTask(), useTask()];
+  const left = useRef(false);
   const leave = (to: 'document' | 'back'): void =>
     leaving.run(async () => {
       if (!(await mayLeave())) return;
+      // Left to go on unseen, an import would let the document be shared with pages missing.
+      if (session.state.getState().importing) {
+        if (to === 'back') {
+          if (!(await confirm(strings.capture.stopImport))) return;
+          session.stop();
+        }
+        await imports.waitForUnlock();
+      }
       const id = await session.tray.settled();
+      if (left.current) return;
+      left.current = true;
       if (id && to === 'document' && !destination.documentId) router.replace(`/document/${id}`);
       else goBack();
     });
   useAndroidBack(() => leaving.busy || leave('back'));
 
-  // Photos from another app need no camera, and lead straight on to their document.
+  // Photos from the Library or another app need no camera, and lead straight on to their document.
   const handed = useHandedPhotos();
   const [cameraOn] = useState(handed.length === 0);
   const importHanded = useEffectEvent(() => {
     const photos = handed.splice(0);
     importing.run(() =>
-      importPhotos(photos).finally(() => navigation.isFocused() && leave('document')),
+      importAll(photos).finally(() => navigation.isFocused() && leave('document')),
     );
   });
   useEffect(() => {
@@ -67,7 +87,7 @@ export function Scanner({ earlierPages = 0, ...destination }: Props): ReactNode 
           pageCount={storedPages + arriving}
           cameraOn={cameraOn}
           busy={leaving.busy ? 'leaving' : importing.busy ? 'importing' : null}
-          onImport={() => importing.run(importPhotos)}
+          onImport={() => importing.run(importAll)}
           onDone={() => leave('document')}
           onClose={() => leave('back')}
         />

@@ -11,7 +11,7 @@ type Props = { selection: Selection<Page> };
 const words = strings.document.reorder;
 
 export function PageActionBar({ selection }: Props): ReactNode {
-  const { rotate, move, split, remove } = usePageActions();
+  const { rotate, recolour, move, split, remove } = usePageActions();
   const { run, busy } = useTask();
   const ids = selection.items.map(({ id }) => id);
   const none = ids.length === 0;
@@ -27,6 +27,13 @@ export function PageActionBar({ selection }: Props): ReactNode {
           tone: 'edit',
           disabled: none,
           onPress: () => run(() => rotate(ids)),
+        },
+        {
+          label: strings.capture.filter,
+          icon: 'palette-outline',
+          tone: 'text',
+          disabled: none,
+          onPress: () => run(() => recolour(ids)),
         },
         {
           label: words.move,

@@ -30,6 +30,8 @@ export const capture = {
   frontGuidance: { looking: 'Show the front of the card', turnPage: 'Ready for the next card' },
   backGuidance: { looking: 'Now show the back of the card', turnPage: 'Turn the card over' },
   manualGuidance: { holdStill: 'Tap the shutter when ready' },
+  manualFront: { holdStill: 'Show the front, then tap the shutter' },
+  manualBack: { holdStill: 'Show the back, then tap the shutter' },
   undoLast: 'Undo last page',
   lowStorage:
     'Less than 100 MB of storage is free. Free some space, or new pages may not be saved.',
@@ -91,6 +93,7 @@ export const capture = {
   fullFrame: 'Full frame',
   forAll: 'Apply to all pages',
   keep: 'Keep page',
+  keepAll: 'Keep all',
   keepFront: 'Keep front',
   keepCard: 'Keep card',
   handles: {

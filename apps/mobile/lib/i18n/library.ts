@@ -9,6 +9,7 @@ export const library = {
   empty: 'No documents yet. Tap Scan to start.',
   cannotOpen: 'Your library cannot be opened',
   scan: 'Scan',
+  importPhotos: 'Import photos',
   details: (pages: number, date: string): string => `${common.pages(pages)} · ${day(date)}`,
   locked: 'Locked',
   lock: 'Lock with a password',

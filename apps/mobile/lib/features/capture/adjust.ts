@@ -26,7 +26,7 @@ export interface Verdict {
 }
 
 /** Leaves the pages that change to the queue. */
-export function filterAll({ pages }: Draft, choice: FilterChoice): void {
+export function filterAll({ pages }: Pick<Draft, 'pages'>, choice: FilterChoice): void {
   for (const page of pages.filter((each) => filterChoiceOf(each) !== choice)) {
     Object.assign(page, filteringOf(choice), { status: 'pending' });
   }
