@@ -1,4 +1,4 @@
-import { setStored } from '../support/browser-storage';
+import { givePremium, setStored } from '../support/browser-storage';
 import { downloadsOf, openExportSheet } from '../support/export-sheet';
 import { isDark, openPdf, shareOf } from '../support/pdf';
 import { deskPhoto } from '../support/photos';
@@ -44,3 +44,33 @@ test('sideways and upside-down photos export upright for a free user, with the t
     }
   }
 });
+
+for (const premium of [true, false]) {
+  test(`a scan shared at once is searchable, ${premium ? 'unasked with Premium' : 'for one free recognition'}`, async ({
+    page,
+  }) => {
+    const letter = deskPhoto({ width: 1500, height: 2000 });
+    if (premium) await givePremium(page);
+    await setStored(page, 'settings', { autoRecognise: true });
+    await page.goto('/');
+    // Idle reading never gets its turn, so only the export can read the page.
+    await page.evaluate(() => void navigator.locks.request('idle', () => new Promise(() => {})));
+    await importPhotos(page, { 'letter.jpg': letter.bytes }, 'Import photos');
+    await button(page, 'Keep page').click();
+    const sheet = await openExportSheet(page);
+    const choice = sheet.getByRole('radio', { name: 'Make searchable' });
+    await expect(choice).toBeChecked({ checked: premium });
+    if (!premium) {
+      await choice.click();
+      await expect(sheet).toContainText('3 of 3 free recognitions left today');
+    }
+    const [{ bytes }] = await downloadsOf(page);
+    expect((await openPdf(bytes)).pages[0].text).toContain(
+      /([a-z]+ ){4}[a-z]+/.exec(letter.text)[0],
+    );
+    if (premium) return;
+    await button(page, 'Recognise text').click();
+    await button(page, 'Read again').click();
+    await expect(page.getByText('2 of 3 free recognitions left today')).toBeVisible();
+  });
+}

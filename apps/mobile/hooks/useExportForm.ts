@@ -14,12 +14,16 @@ import {
 import type { Excerpt } from '../lib/features/export/exportFiles';
 import { readPageRange } from '../lib/features/export/pageRange';
 import { useLocalPaper } from './useLocalPaper';
+import { useDeviceLanguage, useInstalledPacks } from './usePacks';
+import { usePremium } from './usePremium';
 
 interface ExportChoices extends Encoding {
   /** The name and the range apply when there is one document. */
   name: string;
   range: string;
   paper: Paper;
+  /** Whether a PDF's unread pages are read first. */
+  text: 'read' | 'skip';
 }
 
 export interface ExportForm {
@@ -29,6 +33,8 @@ export interface ExportForm {
   excerpts: Excerpt[];
   pageCount: number;
   locked: boolean;
+  /** Some pages have no text yet, or a lock hides whether they have. */
+  unread: boolean;
   rangeProblem: string | null;
   suggestsHd: boolean;
   estimatedBytes: number | undefined;
@@ -73,6 +79,16 @@ function useEstimate(
   return densities && estimateBytes(chosen, densities);
 }
 
+/** Reading is the default where it uses up no free recognition and needs no download. */
+function useReadsUnasked(scans: ScanDocument[]): boolean {
+  const { autoRecognise } = usePreferences();
+  const { premium } = usePremium();
+  const installed = useInstalledPacks();
+  const language = useDeviceLanguage();
+  const readable = scans.every(({ ocrLanguage }) => installed.includes(ocrLanguage ?? language));
+  return premium && autoRecognise && readable;
+}
+
 export function useExportForm(documentIds: string[]): ExportForm {
   const { defaultFormat, defaultQuality } = usePreferences();
   const { scans, error } = useScans(documentIds);
@@ -83,6 +99,7 @@ export function useExportForm(documentIds: string[]): ExportForm {
     format: defaultFormat,
     quality: defaultQuality,
     paper: useLocalPaper(),
+    text: useReadsUnasked(scans) ? 'read' : 'skip',
     ...changed,
   };
 
@@ -100,6 +117,7 @@ export function useExportForm(documentIds: string[]): ExportForm {
     excerpts,
     pageCount: excerpts.reduce((count, { indices }) => count + indices.length, 0),
     locked: scans.some(({ locked }) => locked),
+    unread: chosen.some(({ textPath }) => !textPath) || scans.some(({ pages }) => !pages.length),
     rangeProblem: excerpts.at(0)?.problem ?? null,
     suggestsHd: deservesHd(chosen, choices.quality),
     estimatedBytes: useEstimate(scans, chosen, choices),

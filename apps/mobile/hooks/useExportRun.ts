@@ -3,11 +3,16 @@ import { useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { PlainError } from '../lib/features/errors';
-import { writeExport, type ExportOrder } from '../lib/features/export/exportFiles';
+import {
+  writeExport,
+  type ExportOrder,
+  type ExportWatch,
+} from '../lib/features/export/exportFiles';
 import { strings } from '../lib/i18n';
 import { outlets } from '../lib/platform/outlets';
 import type { Outlet } from '../lib/platform/outlets/types';
 import type { ExportForm } from './useExportForm';
+import { useExportReading } from './useExportReading';
 import { useHandOver } from './useHandOver';
 import { useLongTask } from './useLongTask';
 import { usePhotoAccess } from './usePhotoAccess';
@@ -16,11 +21,15 @@ import { useProtection } from './useProtection';
 
 const PRODUCTS = { pdf: 'pdf', jpeg: 'jpeg', photos: 'jpeg', print: outlets.prints } as const;
 
+/** `waiting` lasts while some pages are pending. */
+export type ExportStep =
+  'waiting' | { doing: 'reading' | 'preparing'; done: number; total: number };
+
 export interface ExportRun {
   start: (outlet: Outlet) => void;
   cancel: () => void;
-  /** The pages written so far; `waiting` while some are pending; null before and after. */
-  progress: number | 'waiting' | null;
+  /** Null before and after. */
+  progress: ExportStep | null;
   error: Error | null;
 }
 
@@ -30,6 +39,7 @@ export function useExportRun(form: ExportForm, onDone: () => void): ExportRun {
   const { unlock, confirmUnprotected } = useProtection();
   const photos = usePhotoAccess();
   const handOver = useHandOver();
+  const read = useExportReading();
   const [progress, setProgress] = useState<ExportRun['progress']>(null);
 
   /** Asks whatever must be asked first. Null when the user backs out. */
@@ -62,15 +72,25 @@ export function useExportRun(form: ExportForm, onDone: () => void): ExportRun {
     };
   }
 
+  async function makeSearchable(order: ExportOrder, signal: AbortSignal): Promise<boolean> {
+    if (order.product !== 'pdf' || form.choices.text === 'skip') return true;
+    return read(order.excerpts, signal, (done, total) =>
+      setProgress({ doing: 'reading', done, total }),
+    );
+  }
+
   async function run(signal: AbortSignal, outlet: Outlet): Promise<void> {
     // A locked document's pending pages are processed only while it is being visited.
     const visits = form.excerpts.map(({ scan }) => services.keeper.visit(scan.id));
     const leave = (): void => visits.splice(0).forEach((end) => end());
     try {
       const order = await takeOrder(outlet);
-      if (!order) return;
+      if (!order || !(await makeSearchable(order, signal))) return;
       setProgress('waiting');
-      const watch = { signal, onPagesDone: setProgress };
+      const watch: ExportWatch = {
+        signal,
+        onPagesDone: (done) => setProgress({ doing: 'preparing', done, total: form.pageCount }),
+      };
       const gone = await handOver(outlet, (add) =>
         writeExport(services, order, add, watch).finally(leave),
       );

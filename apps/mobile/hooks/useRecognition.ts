@@ -35,7 +35,7 @@ export interface Recognition {
   prepare: (language: LanguageCode, again: boolean) => void;
 }
 
-const useOpenRuns = serviceHook(createOpenRuns);
+export const useOpenRuns = serviceHook(createOpenRuns);
 
 /** The reading of the open document. It stops when the screen closes, and can be resumed. */
 export function useRecognition(): Recognition {

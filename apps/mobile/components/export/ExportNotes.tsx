@@ -5,6 +5,7 @@ import { usePrompts } from '../../context/PromptsContext';
 import type { ExportForm } from '../../hooks/useExportForm';
 import { usePhotoAccess } from '../../hooks/usePhotoAccess';
 import { usePremium } from '../../hooks/usePremium';
+import { FREE_RECOGNITIONS_A_DAY } from '../../lib/features/premium/standing';
 import { strings } from '../../lib/i18n';
 import { Note } from './Note';
 
@@ -13,11 +14,20 @@ const words = strings.export;
 type Props = { form: ExportForm; printing: boolean };
 
 export function ExportNotes({ form, printing }: Props): ReactNode {
-  const { allows, ensure } = usePremium();
+  const { premium, recognitionsLeft, allows, ensure } = usePremium();
   const { showError } = usePrompts();
   const photos = usePhotoAccess();
+  const { format, text } = form.choices;
+  const reads = !printing && format === 'pdf' && form.unread && text === 'read';
   return (
     <>
+      {reads && !premium && (
+        <Note
+          icon="text-recognition"
+          tone="text"
+          message={strings.recognition.left(recognitionsLeft, FREE_RECOGNITIONS_A_DAY)}
+        />
+      )}
       {form.suggestsHd && (
         <Note
           icon="high-definition-box"
@@ -37,7 +47,7 @@ export function ExportNotes({ form, printing }: Props): ReactNode {
           }}
         />
       )}
-      {!printing && form.locked && form.choices.format === 'pdf' && (
+      {!printing && form.locked && format === 'pdf' && (
         <Note icon="lock-outline" tone="protect" message={words.encrypted} />
       )}
       {!allows('noFooter') && (

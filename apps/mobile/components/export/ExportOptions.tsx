@@ -53,6 +53,15 @@ export function ExportOptions({ form, printing, several }: Props): ReactNode {
           value={choices.paper}
           onChange={(paper) => change({ paper })}
         />
+        {!printing && choices.format === 'pdf' && form.unread && (
+          <ChoiceLine
+            label={words.text}
+            names={words.texts}
+            tone={tone}
+            value={choices.text}
+            onChange={(text) => change({ text })}
+          />
+        )}
       </View>
       {!several && scan && scan.pageOrder.length > 1 && (
         <OptionLine label={words.range}>

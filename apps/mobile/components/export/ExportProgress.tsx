@@ -1,19 +1,21 @@
 import type { ReactNode } from 'react';
 
+import type { ExportStep } from '../../hooks/useExportRun';
 import { strings } from '../../lib/i18n';
 import { ProgressCard } from '../ui/ProgressCard';
 
-type Props = { done: number | 'waiting'; total: number; onCancel: () => void };
+type Props = { step: ExportStep; onCancel: () => void };
 
-export function ExportProgress({ done, total, onCancel }: Props): ReactNode {
-  const { waiting, preparing, prepared } = strings.export;
-  return done === 'waiting' ? (
-    <ProgressCard title={waiting} onCancel={onCancel} />
+const words = strings.export;
+
+export function ExportProgress({ step, onCancel }: Props): ReactNode {
+  return step === 'waiting' ? (
+    <ProgressCard title={words.waiting} onCancel={onCancel} />
   ) : (
     <ProgressCard
-      title={preparing}
-      detail={prepared(done, total)}
-      progress={done / total}
+      title={words[step.doing]}
+      detail={words.prepared(step.done, step.total)}
+      progress={step.done / step.total}
       onCancel={onCancel}
     />
   );

@@ -39,7 +39,7 @@ export function ExportSheet({ documentIds, purpose = 'share', onClose }: Props):
   if (progress !== null) {
     return (
       <Sheet {...frame}>
-        <ExportProgress done={progress} total={form.pageCount} onCancel={cancel} />
+        <ExportProgress step={progress} onCancel={cancel} />
       </Sheet>
     );
   }

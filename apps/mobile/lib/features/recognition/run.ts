@@ -36,7 +36,7 @@ interface Order {
   language: LanguageCode;
   signal: AbortSignal;
   /** Hears how much of a page has been read, from 0 when a worker takes it up. */
-  onProgress: (pageId: string, fraction: number) => void;
+  onProgress?: (pageId: string, fraction: number) => void;
   onSaved: (pageId: string) => void;
 }
 
@@ -55,7 +55,7 @@ export async function runPlan(
 
   const queued = plan.pages.map(({ id }) => id);
   const takeUp = (count: number): void =>
-    queued.splice(0, count).forEach((id) => onProgress(id, 0));
+    queued.splice(0, count).forEach((id) => onProgress?.(id, 0));
   takeUp(LONG_JOB_WORKERS);
 
   async function read(index: number): Promise<Transcript | null> {
@@ -63,9 +63,9 @@ export async function runPlan(
     if (page.status === 'failed') return null;
     const transcript = await transcribe(parts, door, page, language, {
       signal,
-      onProgress: (fraction) => onProgress(page.id, fraction),
+      onProgress: (fraction) => onProgress?.(page.id, fraction),
     });
-    onProgress(page.id, 1);
+    onProgress?.(page.id, 1);
     takeUp(1);
     return transcript;
   }
