@@ -1,44 +1,14 @@
-import { receivedFaxes, receivedPdf, setFaxSwitches } from '../../dev/backend/controls';
+import { receivedFaxes, setFaxSwitches } from '../../dev/backend/controls';
 import { TEST_NUMBERS } from '../../dev/backend/test-numbers';
-import { readDisk, seed } from '../support/browser-storage';
+import { seed } from '../support/browser-storage';
 import { createDatabase } from '../support/database';
 import { addDocument } from '../support/documents';
 import { downloadsOf } from '../support/export-sheet';
 import { faxField, newestFax, openFaxForm, sendFaxTo } from '../support/faxing';
 import { findLeaks } from '../support/leaks';
 import { isColoured, isDark, openImage, openPdf, shareOf } from '../support/pdf';
+import { onlyFaxAt, parcels, reaches, status } from './fax-steps';
 import { button, expect, test } from './fixtures';
-
-const status = (page, name) => newestFax(page).getByText(name, { exact: true });
-const parcels = async (page) =>
-  [...(await readDisk(page)).files.keys()].filter((path) => path.startsWith('outbox/'));
-
-/** Moves the app's clock from poll to poll. */
-function reaches(page, name) {
-  return expect(async () => {
-    await page.clock.fastForward(30_000);
-    await expect(status(page, name)).toBeVisible({ timeout: 1000 });
-  }).toPass();
-}
-
-async function onlyFaxAt({ url }) {
-  const faxes = await receivedFaxes(url);
-  expect(faxes).toHaveLength(1);
-  return { ...faxes[0], ...(await openPdf(await receivedPdf(url, faxes[0].serverJobId))) };
-}
-
-async function dropReply(route) {
-  await route.fetch();
-  await route.abort('connectionreset');
-}
-
-async function openFormOffline(page, expectedInConsole) {
-  // The web build fetches its logo when the drawer first appears.
-  expectedInConsole.push(/ERR_INTERNET_DISCONNECTED/);
-  await openFaxForm(page);
-  await expect(page.getByText(/Black and white · \d/)).toBeVisible();
-  await page.context().setOffline(true);
-}
 
 test.beforeEach(async ({ page, backend }) => {
   await page.clock.install();
@@ -98,24 +68,6 @@ for (const [server, check] of Object.entries({ fake: test, real: withRealServer 
   );
 }
 
-test('check 10: a fax sent offline stays queued, and goes on reconnect', async ({
-  page,
-  context,
-  backend,
-  expectedInConsole,
-}) => {
-  await openFormOffline(page, expectedInConsole);
-  await sendFaxTo(page);
-  await expect(newestFax(page)).toContainText('Waiting for a connection. Keep Flatleaf open');
-  await page.clock.fastForward('10:00');
-  await expect(status(page, 'Queued')).toBeVisible();
-  expect(await receivedFaxes(backend.url)).toEqual([]);
-
-  await context.setOffline(false);
-  await expect(status(page, 'Delivered')).toBeVisible();
-  await onlyFaxAt(backend);
-});
-
 test('check 11: the number 12 disables Send, with a message', async ({ page }) => {
   await openFaxForm(page);
   const number = faxField(page, 'Fax number');
@@ -157,52 +109,6 @@ test('a refusal shows its reason, also on the Library, and Retry sends the fax',
   await button(page, /^Remove:/).click();
   await button(page, 'Remove').click();
   await expect(page.getByText('No faxes yet')).toBeVisible();
-});
-
-test('a fax whose reply was lost shows as delivered after the app was closed for days', async ({
-  page,
-  context,
-  backend,
-  expectedInConsole,
-}) => {
-  expectedInConsole.push(/ERR_CONNECTION_RESET/);
-  await context.route(`${backend.url}/faxes`, dropReply);
-  await openFaxForm(page);
-  await sendFaxTo(page);
-  await expect(newestFax(page)).toContainText('Trying again');
-
-  await page.goto('about:blank');
-  await page.clock.setSystemTime(Date.now() + 3 * 86_400_000);
-  await page.goto('/faxes');
-  await expect(status(page, 'Delivered')).toBeVisible();
-  await onlyFaxAt(backend);
-});
-
-test('replies that keep dropping, a restart and a second tab send one fax', async ({
-  page,
-  context,
-  backend,
-  expectedInConsole,
-}) => {
-  expectedInConsole.push(/ERR_CONNECTION_RESET/);
-  let dropped = 0;
-  await context.route(`${backend.url}/faxes`, async (route) => {
-    if (dropped >= 3) return route.continue();
-    await dropReply(route);
-    dropped += 1;
-  });
-  await openFaxForm(page);
-  await sendFaxTo(page);
-  await expect(newestFax(page)).toContainText('Trying again');
-  await expect(button(page, /^Cancel/)).toBeHidden();
-
-  await page.reload();
-  const other = await context.newPage();
-  await other.goto('/faxes');
-  await reaches(page, 'Delivered');
-  await expect(status(other, 'Delivered')).toBeVisible();
-  expect(dropped).toBeGreaterThanOrEqual(3);
-  await onlyFaxAt(backend);
 });
 
 test('over 50 pages it says so and offers a range, and the preview is what is sent', async ({
@@ -266,31 +172,6 @@ test('a locked document asks first, leaves nothing readable, and needs its passw
   await expect.poll(async () => (await receivedFaxes(backend.url)).length).toBe(2);
   await button(page, /^Retry/).click();
   await expect(page.getByLabel('Password', { exact: true })).toBeVisible();
-});
-
-test('a queued fax can be cancelled, the sender is remembered, and a draft is guarded', async ({
-  page,
-  context,
-  backend,
-  expectedInConsole,
-}) => {
-  await openFormOffline(page, expectedInConsole);
-  await faxField(page, 'Cover note').fill('First');
-  await faxField(page, 'Your name').fill('Zoë Ward');
-  await sendFaxTo(page);
-  await button(page, /^Cancel:/).click();
-  await button(page, 'Cancel fax').click();
-  await expect(page.getByText('Fax cancelled')).toBeVisible();
-  await context.setOffline(false);
-
-  await button(page, 'Choose a document').click();
-  await button(page, /^Lease,/).click();
-  await button(page, 'Fax').click();
-  await faxField(page, 'Cover note').fill('Second');
-  await expect(faxField(page, 'Your name')).toHaveValue('Zoë Ward');
-  await button(page, 'Back').click();
-  await expect(page.getByText('Discard this fax?')).toBeVisible();
-  expect([await parcels(page), await receivedFaxes(backend.url)]).toEqual([[], []]);
 });
 
 test('a free user who follows a link meets the paywall', async ({ page }) => {
