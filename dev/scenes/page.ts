@@ -27,7 +27,7 @@ export interface DrawnPage {
 export const MARKER_CENTRE: Point = { x: 0.8, y: 0.06 };
 
 /** In fractions of the page. Each square's side is 4% of the page's width. */
-export const CORNER_MARKS: Point[] = [
+const CORNER_MARKS: Point[] = [
   { x: 0.05, y: 0.04 },
   { x: 0.95, y: 0.04 },
   { x: 0.95, y: 0.96 },

@@ -36,7 +36,7 @@ export async function givePremium(page: Page): Promise<void> {
   await setStored(page, 'entitlement', { ...lifetime, freeOcrUsedToday: 0, ocrDay: '' });
 }
 
-export async function writeDisk(page: Page, disk: Disk): Promise<void> {
+async function writeDisk(page: Page, disk: Disk): Promise<void> {
   await onOrigin(page);
   // Files that share their bytes, as those of a large generated library do, cross only once.
   const contents = new Map([...new Set(disk.files.values())].map((bytes, index) => [bytes, index]));

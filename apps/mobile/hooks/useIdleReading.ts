@@ -1,14 +1,14 @@
 import { isCancellation, stopIfCancelled } from '@flatleaf/engine/model/failure';
 import { useIsMutating } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useState } from 'react';
 
 import { usePreferences } from '../context/PreferencesContext';
 import { serviceHook, useServices } from '../context/ServicesContext';
 import { UnreadPages } from '../lib/features/recognition/unread';
 import { hasSearchableText, indexedPages } from '../lib/features/search/indexFile';
 import { logFault } from '../lib/platform/log';
+import { useAppState } from './useAppState';
 import { useDeviceLanguage } from './usePacks';
 import { usePremium } from './usePremium';
 
@@ -19,14 +19,9 @@ const BUSY_SCREEN = /^\/(scan|import|document\/[^/]+\/.+)$/;
 
 const useUnreadPages = serviceHook((services) => new UnreadPages(services));
 
-function onAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
 /** Whatever the user waits for, an export included, is a mutation. */
 function useIdle(): boolean {
-  const inFront = useSyncExternalStore(onAppState, () => AppState.currentState === 'active');
+  const inFront = useAppState() === 'active';
   const working = useIsMutating() > 0;
   return !BUSY_SCREEN.test(usePathname()) && inFront && !working;
 }

@@ -1,21 +1,14 @@
 import type { Bytes } from '@flatleaf/engine/model/bytes';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  useSyncExternalStore,
-} from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useCovered } from '../context/CoveredContext';
 import { useServices } from '../context/ServicesContext';
 import type { Watcher } from '../lib/features/capture/watcher';
 import type { CameraAccess, FrameSource, ViewfinderProps } from '../lib/platform/camera/types';
 import { logFault } from '../lib/platform/log';
+import { useAppState } from './useAppState';
 
 const LOW_STORAGE_BYTES = 100_000_000;
 
@@ -38,18 +31,10 @@ export interface LiveCamera extends Omit<ViewfinderProps, 'torch'> {
   retry: () => void;
 }
 
-function onAppStateChange(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
 /** Runs the camera only while its screen can be seen. */
 export function useLiveCamera({ watcher, on, watching, auto, onShot }: Wishes): LiveCamera {
   const { camera } = useServices();
-  const inFront = useSyncExternalStore(
-    onAppStateChange,
-    () => AppState.currentState !== 'background',
-  );
+  const inFront = useAppState() !== 'background';
   const [focused, covered] = [useIsFocused(), useCovered()];
   const wanted = on && inFront && focused && !covered;
 

@@ -2,16 +2,14 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { logFault } from '../lib/platform/log';
+import { onAppState } from './useAppState';
 
 /** Runs background work at start and each time the app comes back to the front. */
 export function useOnForeground(work: () => Promise<unknown>): void {
   const run = useEffectEvent(() => void work().catch(logFault));
   useEffect(() => {
     run();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') run();
-    });
-    return () => subscription.remove();
+    return onAppState((state) => state === 'active' && run());
   }, []);
 }
 
@@ -26,7 +24,6 @@ export function useOnceInFront(due: boolean, prompt: () => void): void {
   useEffect(() => {
     if (!due) return;
     attempt();
-    const subscription = AppState.addEventListener('change', () => attempt());
-    return () => subscription.remove();
+    return onAppState(() => attempt());
   }, [due]);
 }

@@ -60,7 +60,7 @@ export const idempotencyKeySchema = z
   .string()
   .regex(/^[ -~]{1,200}$/, `The ${IDEMPOTENCY_HEADER} must be 1 to 200 ASCII characters.`);
 
-export const serverStatusSchema = z.enum(['queued', 'sending', 'delivered', 'failed']);
+const serverStatusSchema = z.enum(['queued', 'sending', 'delivered', 'failed']);
 export type ServerStatus = z.infer<typeof serverStatusSchema>;
 
 /** The answer to `POST`. A repeated request may find its job already delivered or failed. */

@@ -6,7 +6,7 @@ import { languageCodeSchema } from './languages';
 export const PACKS_PATH = '/language-packs';
 
 /** `size` and `sha256` are those of the gzipped bytes, as they are downloaded. */
-export const packSchema = z.object({
+const packSchema = z.object({
   code: languageCodeSchema,
   size: z.int().positive(),
   sha256: z.hash('sha256'),

@@ -1,9 +1,9 @@
 import { turnSize } from '@flatleaf/engine/geometry/quad';
 import type { Rotation, Size } from '@flatleaf/engine/model/plane';
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { UncachedImage } from '../page/UncachedImage';
 import { layout } from '../ui/layout';
 
 type Props = {
@@ -18,16 +18,7 @@ export function TurnedPicture({ uri, rotation, size, label = '' }: Props): React
   const turned = { ...turnSize(size, rotation), transform: [{ rotate: `${rotation}deg` }] };
   return (
     <View style={[layout.centre, styles.untouchable, size]}>
-      {uri && (
-        <Image
-          source={{ uri }}
-          accessibilityLabel={label}
-          cachePolicy="none"
-          loading="eager"
-          contentFit="fill"
-          style={turned}
-        />
-      )}
+      <View style={turned}>{uri && <UncachedImage uri={uri} fit="fill" label={label} />}</View>
     </View>
   );
 }

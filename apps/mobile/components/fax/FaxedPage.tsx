@@ -1,7 +1,6 @@
 import { fitInside } from '@flatleaf/engine/geometry/quad';
 import { PAPERS, type Paper } from '@flatleaf/engine/model/pdf';
 import type { Size } from '@flatleaf/engine/model/plane';
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { useFaxPreview } from '../../hooks/useFaxPages';
 import { useImageUri } from '../../hooks/usePicture';
 import type { Page } from '../../lib/features/documents/types';
 import { fixedColours, palettes, shadows } from '../../lib/theme/tokens';
+import { UncachedImage } from '../page/UncachedImage';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 
@@ -23,15 +23,7 @@ export function FaxedPage({ page, paper, bounds, pixels }: Props): ReactNode {
     <View aria-hidden style={[layout.centre, styles.paper, fitInside(PAPERS[paper], bounds)]}>
       {isError && <Icon name="image-broken-variant" colour={onPaper} />}
       {!isError && !uri && <ActivityIndicator color={onPaper} />}
-      {uri ? (
-        <Image
-          source={{ uri }}
-          accessibilityLabel=""
-          cachePolicy="none"
-          draggable={false}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {uri ? <UncachedImage uri={uri} fit="cover" /> : null}
     </View>
   );
 }

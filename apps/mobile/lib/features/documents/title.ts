@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { strings } from '../../i18n';
 import { PlainError } from '../errors';
 
-export const TITLE_MAX = 120;
+const TITLE_MAX = 120;
 
 /** One line, composed, with no space around it. */
 function tidy(typed: string): string {

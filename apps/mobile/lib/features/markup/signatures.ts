@@ -15,7 +15,7 @@ import {
 } from '../storage/revisions';
 
 export const SIGNATURES = 'signatures';
-export const SIGNATURE_PNG = 'drawing.png';
+const SIGNATURE_PNG = 'drawing.png';
 
 export const signatureSchema = z.object({
   format: z.literal(STORED_FORMAT),

@@ -34,7 +34,7 @@ export interface LockStatus {
   biometrics: 'on' | 'off' | 'unavailable';
 }
 
-export class WrongPasswordError extends PlainError {
+class WrongPasswordError extends PlainError {
   constructor(tries: Tries) {
     const { wait, wrong } = strings.protection;
     super(tries.wrong < MOST_TRIES ? wrong(MOST_TRIES - tries.wrong) : wait(secondsToWait(tries)));
