@@ -36,7 +36,7 @@ test('the paper inside the outline is turned and read, with no pack to load', as
   expect(fractions.at(-1)).toBe(1);
 });
 
-test('both sides of a card are read', async () => {
+test('both sides of a card are read, each in its place on the sheet', async () => {
   const [front, back] = ['Name Erika Muster', 'Valid until 2031'].map(
     (text) => blankPage({ width: 856, height: 540, paper: '#cde' }).print(text).sheet().front,
   );
@@ -46,6 +46,8 @@ test('both sides of a card are read', async () => {
     loadPack: vi.fn(),
   });
   expect(joinWords(words)).toMatch(/^Name Erika Muster\s+Valid until 2031$/);
+  expect(words.map(({ box }) => box.y > 0.5)).toEqual([false, false, false, true, true, true]);
+  for (const { box } of words) expect([box.x > 0.29, box.x + box.w < 0.71]).toEqual([true, true]);
 });
 
 test('a pack is asked for once, even with English read in between', async () => {

@@ -1,4 +1,4 @@
-import { blankSurface, readPixels, type Surface, moveToSurface } from '../image/codec';
+import { blankSurface, type Surface, moveToSurface } from '../image/codec';
 import {
   type BitRaster,
   type ColourRaster,
@@ -71,14 +71,8 @@ export function paintPage({ photos }: Layout, look: Look, size: Size): Surface {
   return page;
 }
 
-/** The corrected page in grey, with no filter. */
-export function greyPage(layout: Layout, size: Size): GreyRaster {
-  if (layout.photos.length === 1) return correctGrey(layout.photos[0], size);
-  return toGrey(readPixels(paintPage(layout, 'untouched', size)));
-}
-
 export function blackAndWhitePage(layout: Layout, size: Size): BitRaster {
-  if (layout.photos.length === 1) return binarise(greyPage(layout, size));
+  if (layout.photos.length === 1) return binarise(correctGrey(layout.photos[0], size));
   const page = createBits(size);
   stampBits(page, paintPage(layout, 'bw', size), 0);
   return page;
