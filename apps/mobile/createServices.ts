@@ -11,6 +11,7 @@ import { cryptography } from './lib/platform/cryptography';
 import { createEngineHost } from './lib/platform/engine';
 import { files } from './lib/platform/files';
 import { keychain } from './lib/platform/keychain';
+import { logFault } from './lib/platform/log';
 import { temporaryFiles } from './lib/platform/temporary';
 
 /** What an entry point chooses. The rest is the same in all of them. */
@@ -20,6 +21,8 @@ export function createServices(given: Given): Services {
   const device = { files, keyValue: AsyncStorage, coordinator: createCoordinator(), cryptography };
   const { transport, Host } = createEngineHost();
   const [engine, library] = [createEngine(transport), createLibrary(device)];
+  // The disk can work while the fonts and screens load. The Library reports a failure itself.
+  library.list().catch(logFault);
   return {
     ...device,
     ...given,
