@@ -4,7 +4,6 @@ import {
   type ColourRaster,
   createBits,
   desaturate,
-  type GreyRaster,
   longEdgeOf,
   toColour,
   toGrey,
