@@ -85,6 +85,22 @@ describe('reading a PDF', () => {
     expect(visibleWords(words, [{ kind: 'redaction', corners: boxCorners(surname) }])).toEqual([]);
   });
 
+  it('shows the value of a field that is too low for one of its lines', async () => {
+    const { pixels } = await readStrip((page, font) => {
+      const form = page.doc.getForm();
+      const field = form.createTextField('name');
+      field.enableMultiline();
+      field.setText('Ada Byron');
+      field.addToPage(page, { x: 50, y: 20, width: 400, height: 8, borderWidth: 0, font });
+      const [widget] = field.acroField.getWidgets();
+      widget.setDefaultAppearance('/Helvetica 11 Tf');
+      widget.dict.delete(PDFName.of('AP'));
+      // As in a form that leaves its fields' drawing to the viewer.
+      form.updateFieldAppearances = () => {};
+    });
+    expect(shareOf(pixels, isDark, { x: 0.1, y: 0.72, w: 0.07, h: 0.08 })).toBeGreaterThan(0.1);
+  });
+
   it('reads Japanese through a character map that the file does not carry', async () => {
     const { words } = await readStrip((page) => {
       const { context } = page.doc;

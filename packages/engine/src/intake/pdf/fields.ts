@@ -1,6 +1,7 @@
 import type { PageViewport, PDFPageProxy } from 'pdfjs-dist';
 
 import { turnBy } from '../../geometry/quad';
+import type { Surface } from '../../image/codec';
 import type { Word } from '../../model/words';
 import { boxAround } from './runs';
 
@@ -22,7 +23,17 @@ interface FormField {
 const ADVANCE = 0.8;
 const LINE_HEIGHT = 1.5;
 
-function areaOfValue(field: FormField, value: string): number[] {
+type FilledField = FormField & { value: string };
+
+async function filledFields(page: PDFPageProxy): Promise<FilledField[]> {
+  return ((await page.getAnnotations()) as FormField[]).flatMap((field) => {
+    if (!['Tx', 'Ch'].includes(field.fieldType ?? '') || field.hidden || field.password) return [];
+    const value = [field.fieldValue].flat().join('\n').trim();
+    return value ? { ...field, value } : [];
+  });
+}
+
+function areaOfValue({ value, ...field }: FilledField): number[] {
   if (field.comb || field.rotation) return field.rect;
   const [left, bottom, right, top] = field.rect;
   const fontSize = field.defaultAppearanceData?.fontSize || top - bottom;
@@ -39,12 +50,8 @@ function areaOfValue(field: FormField, value: string): number[] {
  * lies, so a value counts as one word, and a redaction over any of it removes it all.
  */
 export async function readFieldValues(page: PDFPageProxy, viewport: PageViewport): Promise<Word[]> {
-  return ((await page.getAnnotations()) as FormField[]).flatMap((field) => {
-    if (!['Tx', 'Ch'].includes(field.fieldType ?? '') || field.hidden || field.password) return [];
-    const value = [field.fieldValue].flat().join('\n').trim();
-    const [x0, y0, x1, y1] = viewport.convertToViewportRectangle(
-      areaOfValue(field, value),
-    ) as number[];
+  return (await filledFields(page)).flatMap((field) => {
+    const [x0, y0, x1, y1] = viewport.convertToViewportRectangle(areaOfValue(field)) as number[];
     const box = boxAround(
       [
         { x: x0, y: y0 },
@@ -53,8 +60,36 @@ export async function readFieldValues(page: PDFPageProxy, viewport: PageViewport
       viewport,
     );
     const turn = turnBy(0, field.rotation - viewport.rotation);
-    return value && box.w * box.h > 0
-      ? [{ text: value.replace(/\s+/g, ' '), box, turn, after: '\n' }]
+    return box.w * box.h > 0
+      ? [{ text: field.value.replace(/\s+/g, ' '), box, turn, after: '\n' }]
       : [];
   });
+}
+
+/** pdf.js lays out nothing in a field for several lines that has room for less than half of one. */
+function isCramped({ multiLine, rotation, rect, defaultAppearanceData }: FormField): boolean {
+  const [padding, lineHeight] = [2, 1.35 * (defaultAppearanceData?.fontSize ?? 0)];
+  return multiLine === true && !rotation && rect[3] - rect[1] - padding < lineHeight / 2;
+}
+
+/** Writes those values on one line. `transform` leads from the PDF's points to the surface. */
+export async function drawCrampedValues(
+  page: PDFPageProxy,
+  surface: Surface,
+  transform: DOMMatrix,
+): Promise<void> {
+  for (const { value, rect } of (await filledFields(page)).filter(isCramped)) {
+    const [left, bottom, right, top] = rect;
+    const [width, height] = [right - left, top - bottom];
+    surface.setTransform(transform.translate(left, top).flipY());
+    // Covers the file's own drawing of the value, where it has one.
+    surface.fillStyle = 'white';
+    surface.fillRect(0, 0, width, height);
+    Object.assign(surface, {
+      fillStyle: 'black',
+      font: `${height}px sans-serif`,
+      textBaseline: 'middle',
+    });
+    surface.fillText(value, 0, height / 2, width);
+  }
 }

@@ -6,6 +6,7 @@ import { withLongEdge } from '../../image/raster';
 import type { ImportedPage } from '../../model/intake';
 import { QUALITIES } from '../../model/sheet';
 import { PAGE_EDGE, screenCopies } from '../../page/screen';
+import { drawCrampedValues } from './fields';
 import { readWords, type Advances } from './text';
 
 export { withPdf } from './open';
@@ -16,11 +17,11 @@ async function drawPage(page: PDFPageProxy, longEdge: number): Promise<Surface> 
   const viewport = page.getViewport({ scale: 1 });
   const size = withLongEdge(viewport, longEdge);
   const surface = createSurface(size);
-  await page.render({
-    canvas: surface.canvas as unknown as HTMLCanvasElement,
-    viewport,
-    transform: [size.width / viewport.width, 0, 0, size.height / viewport.height, 0, 0],
-  }).promise;
+  const canvas = surface.canvas as unknown as HTMLCanvasElement;
+  const transform = [size.width / viewport.width, 0, 0, size.height / viewport.height, 0, 0];
+  await page.render({ canvas, viewport, transform }).promise;
+  const fromPoints = new DOMMatrix(transform).multiply(new DOMMatrix(viewport.transform));
+  await drawCrampedValues(page, surface, fromPoints);
   return surface;
 }
 
