@@ -6,6 +6,7 @@ programs=$1 lab=$2 port=$3 node=$4
 spool=$lab/spool
 
 await() { until "$@"; do sleep 0.2; done; }
+listening() { ss -Hltn "sport = $port" | grep -q .; }
 
 start() {
   # A software modem that misses its 20 ms turn on a busy machine drops the call.
@@ -34,6 +35,8 @@ start() {
   for config in "$spool"/etc/config.shm_*; do
     await grep -qs 'Running and idle' "$spool/status/${config##*.}"
   done
+
+  await listening
 
   # A modem turns calls away for five seconds after faxgetty has reset it.
   sleep 6

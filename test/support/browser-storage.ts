@@ -59,7 +59,11 @@ async function writeDisk(page: Page, disk: Disk): Promise<void> {
         const names = path.split('/');
         store.put(bytes, [names.slice(0, -1).join('/'), names.at(-1)!]);
       }
-      await new Promise((resolve) => (store.transaction.oncomplete = resolve));
+      const { transaction } = store;
+      await new Promise((resolve, reject) => {
+        transaction.oncomplete = resolve;
+        transaction.onabort = () => reject(transaction.error);
+      });
       opening.result.close();
     },
     [files, [...contents.keys()], [...disk.keyValue, ...disk.keychain]] as const,
