@@ -1,9 +1,9 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { devNull } from 'node:os';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { SWITCHES_PATH } from '../../dev/backend/controls';
 import { TEST_NUMBERS } from '../../dev/backend/test-numbers';
@@ -59,7 +59,10 @@ test.each([
 
 test.runIf(compilerFolder).each(['ios', 'android'])('Hermes compiles the %s bundle', (platform) => {
   const compiler = `node_modules/hermes-compiler/hermesc/${compilerFolder}/hermesc`;
-  const options = ['-emit-binary', '-O0', '-w', '-out', devNull];
+  // Not /dev/null: the compiler renames a new file over its output, and root could replace the device.
+  const scratch = mkdtempSync(join(tmpdir(), 'flatleaf-hermes-'));
+  onTestFinished(() => rmSync(scratch, { recursive: true }));
+  const options = ['-emit-binary', '-O0', '-w', '-out', join(scratch, 'app.hbc')];
   const bundles = filesIn(`${SCRIPTS}/${platform}`);
   expect(bundles).toHaveLength(1);
   const { status, stderr } = spawnSync(compiler, [...options, ...bundles], { encoding: 'utf8' });
