@@ -92,6 +92,11 @@ export function withLongEdge(shape: Size, longEdge: number): Size {
   return { width: Math.max(1, Math.round(width)), height: Math.max(1, Math.round(height)) };
 }
 
+/** The scale, 1 at most, at which a size has no more than so many pixels. */
+export function scaleWithin({ width, height }: Size, pixels: number): number {
+  return Math.min(1, Math.sqrt(pixels / (width * height)));
+}
+
 export function longEdgeOf({ width, height }: Size): number {
   return Math.max(width, height);
 }

@@ -1,6 +1,7 @@
 import { imageDimensionsFromData } from 'image-dimensions';
 
 import { encodeSurface, paint } from '../image/codec';
+import { longEdgeOf, scaleWithin } from '../image/raster';
 import type { Bytes, EncodedImage } from '../model/bytes';
 import { EngineError, toFailure } from '../model/failure';
 import { IMPORT_LIMITS } from '../model/intake';
@@ -18,14 +19,10 @@ const CANVAS_EDGE = 16_384;
 const LOSSLESS_BYTES = 4_000_000;
 const JPEG_QUALITY = 0.94;
 
-function storedSize({ width, height }: Size): Size {
-  const scale = Math.min(
-    1,
-    Math.sqrt(CANVAS_PIXELS / (width * height)),
-    CANVAS_EDGE / Math.max(width, height),
-  );
+function storedSize(size: Size): Size {
+  const scale = Math.min(scaleWithin(size, CANVAS_PIXELS), CANVAS_EDGE / longEdgeOf(size));
   const shrink = (edge: number): number => Math.max(1, Math.floor(edge * scale));
-  return { width: shrink(width), height: shrink(height) };
+  return { width: shrink(size.width), height: shrink(size.height) };
 }
 
 /** Turns a picked or shot file into a stored original: upright, on white, with no metadata. */

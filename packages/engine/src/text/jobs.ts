@@ -1,9 +1,9 @@
 import type { LanguageCode } from '@flatleaf/contract/languages';
 
 import { paint, withBitmap } from '../image/codec';
-import { type GreyRaster, longEdgeOf, withLongEdge } from '../image/raster';
+import { type GreyRaster, longEdgeOf, scaleWithin, withLongEdge } from '../image/raster';
 import type { Bytes } from '../model/bytes';
-import type { Box, Rotation, Size } from '../model/plane';
+import type { Box, Rotation } from '../model/plane';
 import type { Sheet, Shot } from '../model/sheet';
 import type { Word } from '../model/words';
 import { correctGrey } from '../page/correct';
@@ -23,10 +23,6 @@ interface RecogniseInput {
   language: LanguageCode;
   /** Gives the gzipped traineddata. Not called for English, nor by a worker that holds it already. */
   loadPack: () => Promise<Bytes>;
-}
-
-function scaleWithin({ width, height }: Size, pixels: number): number {
-  return Math.min(1, Math.sqrt(pixels / (width * height)));
 }
 
 function greyWithin(photo: Photo, pixels: number): GreyRaster {
